@@ -1,0 +1,3 @@
+import "react-native-get-random-values";
+import "intl-pluralrules";
+import "expo-router/entry";

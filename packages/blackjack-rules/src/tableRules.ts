@@ -1,0 +1,34 @@
+export const DECK_COUNTS = [6, 8] as const;
+export type Decks = (typeof DECK_COUNTS)[number];
+
+export const RULE_CHOICES = {
+  h17: [false, true],
+  das: [true, false],
+  doubleOn: ["any", "9-11", "10-11"],
+  surrender: [false, true],
+  maxHands: [2, 3, 4],
+  rsa: [false, true],
+  bjPayout: ["3:2", "6:5"],
+} as const;
+
+export type RuleKey = keyof typeof RULE_CHOICES;
+export type TableRules = { [K in RuleKey]: (typeof RULE_CHOICES)[K][number] };
+export type RuleSetting = {
+  [K in RuleKey]: { key: K; value: TableRules[K] };
+}[RuleKey];
+
+export const RULE_KEYS = Object.keys(RULE_CHOICES) as RuleKey[];
+
+export const FIRST_RULES: TableRules = {
+  h17: false,
+  das: true,
+  doubleOn: "any",
+  surrender: false,
+  maxHands: 4,
+  rsa: false,
+  bjPayout: "3:2",
+};
+
+export function settingsOf(key: RuleKey): RuleSetting[] {
+  return RULE_CHOICES[key].map((value) => ({ key, value }) as RuleSetting);
+}
