@@ -11,6 +11,7 @@ export async function writeServiceWorker(folder) {
     globIgnores: ["sw.js", "404.html", "*/**/index.html"],
     swDest: join(folder, "sw.js"),
     navigateFallback: "index.html",
+    ignoreURLParametersMatching: [/./],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
     inlineWorkboxRuntime: true,
