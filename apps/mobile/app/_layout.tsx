@@ -1,5 +1,37 @@
-import { Stack } from "expo-router";
+import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
+import { useEffect } from "react";
+import { Provider } from "react-redux";
+import { AdPlaceholder } from "@/components/features/ads/AdPlaceholder";
+import { Appearance } from "@/components/features/launch/Appearance";
+import { LaunchTrouble } from "@/components/features/launch/LaunchTrouble";
+import { Routes } from "@/components/features/launch/Routes";
+import { useLaunch } from "@/components/features/launch/useLaunch";
+import { LanguageProvider } from "@/i18n/LanguageProvider";
+
+preventAutoHideAsync();
 
 export default function RootLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  const app = useLaunch();
+  const ready = app !== null;
+
+  useEffect(() => {
+    if (ready) hideAsync();
+  }, [ready]);
+
+  if (!app) return null;
+  const { launched, language, retry } = app;
+  return (
+    <LanguageProvider saved={language}>
+      <Appearance>
+        {launched.trouble ? (
+          <LaunchTrouble trouble={launched.trouble} onRetry={retry} />
+        ) : (
+          <Provider store={launched.store}>
+            <Routes />
+            <AdPlaceholder ads={launched.ads} />
+          </Provider>
+        )}
+      </Appearance>
+    </LanguageProvider>
+  );
 }

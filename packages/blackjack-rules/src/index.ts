@@ -25,7 +25,7 @@ export {
   RESULTS,
   type Result,
 } from "./payout";
-export { type Pips, pipsLabel, pipsOf, RANKS, type Rank } from "./ranks";
+export { PIPS, type Pips, pipsLabel, pipsOf, RANKS, type Rank } from "./ranks";
 export { HAND_OUTCOMES, type HandOutcome, netOf, outcomesOf } from "./settle";
 export { overdrawn, shoeSize, type Unseen, unseenIn } from "./shoe";
 export {

@@ -1,0 +1,5 @@
+import { AccountForm } from "@/components/features/account/AccountForm";
+
+export default function CreateRoute() {
+  return <AccountForm creating />;
+}

@@ -1,0 +1,1 @@
+export { LanguageList as default } from "@/components/features/settings/LanguageList";

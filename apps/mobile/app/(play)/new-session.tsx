@@ -1,0 +1,1 @@
+export { NewSessionForm as default } from "@/components/features/home/NewSessionForm";

@@ -1,0 +1,17 @@
+import { RulesForm } from "@/components/features/rules/RulesForm";
+import { useAppDispatch, useAppSelector } from "@/state/hooks";
+import { selectLatestRules } from "@/state/records/selectors";
+import { changeRules } from "@/state/records/sessionThunks";
+
+export default function RulesRoute() {
+  const dispatch = useAppDispatch();
+  const rules = useAppSelector(selectLatestRules);
+  return (
+    rules && (
+      <RulesForm
+        rules={rules}
+        onChange={(fields) => dispatch(changeRules(fields))}
+      />
+    )
+  );
+}

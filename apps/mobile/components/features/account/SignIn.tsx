@@ -1,0 +1,87 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { Image, StyleSheet, View } from "react-native";
+import { Page, Scroller } from "@/components/layout/Page";
+import { Button } from "@/components/ui/Button";
+import { FormError } from "@/components/ui/Note";
+import { layout } from "@/components/ui/Panel";
+import { Label, Txt } from "@/components/ui/Txt";
+import { continueAsGuest, signInWithGoogle } from "@/state/profile/thunks";
+import { SPACE } from "@/theme/tokens";
+import { APP_NAME } from "../common/appName";
+import { NotSavedNote } from "../common/Screen";
+import { useSigningIn } from "./useSigningIn";
+
+export function SignIn() {
+  const { t } = useTranslation();
+  const { run, busy, error } = useSigningIn();
+  return (
+    <Page>
+      <NotSavedNote />
+      <Scroller>
+        <View style={styles.brand}>
+          <Image
+            aria-hidden
+            source={require("@/assets/mark.png")}
+            style={styles.mark}
+          />
+          <View accessible role="heading" aria-level={1} style={styles.name}>
+            <Txt variant="hero" figure centered>{`${APP_NAME.first} `}</Txt>
+            <Label ink="purple">{APP_NAME.rest}</Label>
+          </View>
+          <Txt variant="small" ink="muted" centered>
+            {t("signIn.tagline")}
+          </Txt>
+        </View>
+        <View style={layout.stack}>
+          <FormError text={error} />
+          <Button
+            testID="signin-guest"
+            look="main"
+            label={t("signIn.guest")}
+            disabled={busy}
+            onPress={() => run(continueAsGuest())}
+          />
+          <Button
+            testID="signin-google"
+            label={t("signIn.google")}
+            disabled={busy}
+            onPress={() => run(signInWithGoogle())}
+          />
+          <Button
+            testID="signin-email"
+            label={t("signIn.email")}
+            onPress={() => router.navigate("/email")}
+          />
+          <Button
+            testID="signin-create"
+            label={t("signIn.create")}
+            onPress={() => router.navigate("/create")}
+          />
+          <Button
+            testID="signin-tutorial"
+            look="soft"
+            icon="play"
+            label={t("tutorial.title")}
+            onPress={() => router.navigate("/tutorial")}
+          />
+        </View>
+        <Txt variant="fine" ink="muted" centered style={styles.notice}>
+          {t("notice")}
+        </Txt>
+      </Scroller>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.s,
+  },
+  mark: { width: 88, height: 88 },
+  name: { alignItems: "center" },
+  notice: { lineHeight: 16, marginBottom: SPACE.xs },
+});

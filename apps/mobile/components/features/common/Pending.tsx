@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import { Dock } from "@/components/layout/Page";
+import { Button } from "@/components/ui/Button";
+import { Note } from "@/components/ui/Note";
+import { Txt } from "@/components/ui/Txt";
+import { useSkin } from "@/theme/useSkin";
+import type { Loaded } from "./useLoaded";
+
+/** Stands in for records that are on their way, couldn't be read, or don't exist. */
+export function Pending({
+  loaded,
+  empty,
+}: {
+  loaded: Loaded<unknown>;
+  empty?: string;
+}) {
+  const { t } = useTranslation();
+  const { muted } = useSkin();
+  if (loaded.failed)
+    return (
+      <Dock>
+        <Note tone="red" text={t("common.readFailed")} />
+        <Button label={t("common.retry")} onPress={loaded.reload} />
+      </Dock>
+    );
+  return (
+    <Dock>
+      {loaded.value === undefined ? (
+        <ActivityIndicator aria-label={t("common.loading")} color={muted} />
+      ) : (
+        <Txt ink="muted" centered>
+          {empty ?? t("common.notFound")}
+        </Txt>
+      )}
+    </Dock>
+  );
+}

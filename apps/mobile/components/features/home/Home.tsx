@@ -1,0 +1,116 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Page, Scroller } from "@/components/layout/Page";
+import { Button } from "@/components/ui/Button";
+import { Line, layout, usePanelStyles } from "@/components/ui/Panel";
+import { Tag } from "@/components/ui/Tag";
+import { IconTile } from "@/components/ui/Tile";
+import { Touch } from "@/components/ui/Touch";
+import { Label, Txt } from "@/components/ui/Txt";
+import { useAppSelector } from "@/state/hooks";
+import { selectPlan } from "@/state/plan/selectors";
+import { useVip } from "@/state/plan/useVip";
+import { selectActiveSession } from "@/state/records/selectors";
+import { SPACE, TARGET } from "@/theme/tokens";
+import { Banner } from "../ads/Banner";
+import { useHomeAds } from "../ads/useHomeAds";
+import { APP_NAME } from "../common/appName";
+import { NotSavedNote } from "../common/Screen";
+import { SessionCard } from "./SessionCard";
+
+const PLACES = [
+  { name: "history", icon: "clock", tone: "blue" },
+  { name: "tutorial", icon: "play", tone: "green" },
+  { name: "help", icon: "help-circle", tone: "gold" },
+  { name: "settings", icon: "settings", tone: "plum" },
+] as const;
+
+function CreditsBadge() {
+  const { t } = useTranslation();
+  const vip = useVip();
+  const count = useAppSelector((state) => selectPlan(state).credits);
+  return (
+    <Touch onPress={() => router.navigate("/paywall")} style={styles.badge}>
+      <Tag
+        testID="home-credits"
+        tone="purple"
+        label={vip ? t("common.vip") : t("common.credits", { count })}
+      />
+    </Touch>
+  );
+}
+
+export function Home() {
+  const { t } = useTranslation();
+  const { panel } = usePanelStyles();
+  const active = useAppSelector((state) => !!selectActiveSession(state));
+  useHomeAds();
+  return (
+    <Page>
+      <NotSavedNote />
+      <Scroller
+        dock={
+          <>
+            <Line>
+              <Button
+                testID="home-new-session"
+                look={active ? "outlined" : "main"}
+                label={t("home.newSession")}
+                onPress={() => router.navigate("/new-session")}
+                style={styles.action}
+              />
+              {active && (
+                <Button
+                  testID="home-resume"
+                  look="main"
+                  label={t("home.resume")}
+                  onPress={() => router.navigate("/table")}
+                  style={styles.action}
+                />
+              )}
+            </Line>
+            <Banner />
+          </>
+        }
+      >
+        <Line>
+          <View accessible role="heading" aria-level={1} style={layout.fill}>
+            <Txt variant="title" figure>{`${APP_NAME.first} `}</Txt>
+            <Label>{APP_NAME.rest}</Label>
+          </View>
+          <CreditsBadge />
+        </Line>
+        <SessionCard />
+        <View style={styles.places}>
+          {PLACES.map(({ name, icon, tone }) => (
+            <Touch
+              key={name}
+              testID={`home-${name}`}
+              onPress={() => router.navigate(`/${name}`)}
+              style={[panel, styles.place]}
+            >
+              <IconTile icon={icon} tone={tone} />
+              <Txt variant="smallStrong" style={layout.fill}>
+                {t(`${name}.title`)}
+              </Txt>
+            </Touch>
+          ))}
+        </View>
+      </Scroller>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { minHeight: TARGET, minWidth: TARGET, justifyContent: "center" },
+  action: { flex: 1, minHeight: 56 },
+  places: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },
+  place: {
+    flexGrow: 1,
+    flexBasis: "45%",
+    flexDirection: "row",
+    alignItems: "center",
+    padding: SPACE.s,
+  },
+});

@@ -1,0 +1,116 @@
+import { useNavigation } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Scroller } from "@/components/layout/Page";
+import { Button } from "@/components/ui/Button";
+import { useEchoShield } from "@/components/ui/EchoShield";
+import { FormError, Note } from "@/components/ui/Note";
+import { Line, layout } from "@/components/ui/Panel";
+import { IconTile } from "@/components/ui/Tile";
+import { Txt } from "@/components/ui/Txt";
+import { useAppDispatch, useAppSelector } from "@/state/hooks";
+import {
+  type BillingOutcome,
+  buyPlan,
+  loadPlans,
+  restorePlan,
+} from "@/state/plan/thunks";
+import type { PlanId } from "@/storage/schema";
+import { goBack } from "../common/goBack";
+import { Pending } from "../common/Pending";
+import { Screen } from "../common/Screen";
+import { useLoaded } from "../common/useLoaded";
+import { usePlanStatus } from "./usePlanStatus";
+
+const BENEFITS = [
+  { name: "bust", icon: "percent" },
+  { name: "wins", icon: "unlock" },
+  { name: "ads", icon: "eye-off" },
+] as const;
+
+export function Paywall() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const status = usePlanStatus();
+  const plans = useLoaded(loadPlans);
+  const busy = useAppSelector((state) => state.status.busy);
+  const [asked, setAsked] = useState<PlanId | "restore" | null>(null);
+  const [problem, setProblem] = useState<Exclude<
+    BillingOutcome,
+    "active"
+  > | null>(null);
+  const [bought, setBought] = useState(false);
+  useEchoShield();
+
+  async function ask(what: PlanId | "restore") {
+    if (bought) return;
+    setAsked(what);
+    setProblem(null);
+    const outcome = await dispatch(
+      what === "restore" ? restorePlan() : buyPlan(what),
+    );
+    if (outcome === "busy") return;
+    if (outcome !== "active") return setProblem(outcome);
+    setBought(true);
+    if (navigation.isFocused()) goBack();
+  }
+
+  const stateOf = (what: PlanId | "restore") => ({
+    disabled: busy,
+    busy: busy && asked === what,
+    onPress: () => ask(what),
+  });
+
+  return (
+    <Screen title={t("common.vip")}>
+      <Scroller
+        dock={
+          <>
+            <FormError
+              text={
+                problem &&
+                t(
+                  problem === "offline"
+                    ? "common.offline"
+                    : `paywall.outcome.${problem}`,
+                )
+              }
+            />
+            {plans.value?.map(({ id }) => (
+              <Button
+                key={id}
+                testID={`plan-${id}`}
+                look="main"
+                label={t(`paywall.plan.${id}`)}
+                {...stateOf(id)}
+              />
+            )) ?? <Pending loaded={plans} />}
+            <Button
+              testID="restore"
+              label={t("paywall.restore")}
+              {...stateOf("restore")}
+            />
+          </>
+        }
+      >
+        {status.vip && (
+          <Note
+            tone="green"
+            text={`${status.title} · ${t("paywall.extends")}`}
+          />
+        )}
+        {BENEFITS.map(({ name, icon }) => (
+          <Line key={name}>
+            <IconTile icon={icon} tone="purple" />
+            <Txt style={layout.fill}>{t(`paywall.${name}`)}</Txt>
+          </Line>
+        ))}
+        <Txt variant="small" ink="muted">
+          {t("paywall.free")}
+        </Txt>
+        <Txt variant="smallStrong">{t("ad.note")}</Txt>
+      </Scroller>
+    </Screen>
+  );
+}

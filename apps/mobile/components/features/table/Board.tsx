@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useEchoShield } from "@/components/ui/EchoShield";
+import { layout } from "@/components/ui/Panel";
+import { QuickTapSurface } from "@/components/ui/QuickTap";
+import { CardRow } from "./CardRow";
+import type { OnCard } from "./CardStrip";
+import { ADVICE_HEIGHT, GUTTER } from "./metrics";
+import { useTextScale } from "./useTextScale";
+
+/** The three rows, with panels between the dealer's and mine and buttons below. */
+export function Board({
+  panels,
+  dock,
+  onCard,
+}: {
+  panels: ReactNode;
+  dock: ReactNode;
+  onCard: OnCard;
+}) {
+  const scale = useTextScale();
+  // Larger text also wraps onto more lines.
+  const height = ADVICE_HEIGHT * scale * scale;
+  useEchoShield();
+  return (
+    <QuickTapSurface style={layout.fill}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.rows}
+      >
+        <CardRow row="dealer" onCard={onCard} />
+        <View style={[styles.line, { height }]}>{panels}</View>
+        <CardRow row="me" onCard={onCard} />
+        <CardRow row="others" onCard={onCard} />
+      </ScrollView>
+      <View style={[styles.line, styles.dock]}>{dock}</View>
+    </QuickTapSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { flexGrow: 1, gap: GUTTER, paddingHorizontal: GUTTER },
+  line: { flexDirection: "row", gap: GUTTER },
+  dock: { padding: GUTTER },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet } from "react-native";
+import { useButtonStyles } from "@/components/ui/Button";
+import { useTints } from "@/components/ui/Panel";
+import { Touch, type TouchProps } from "@/components/ui/Touch";
+import { Txt } from "@/components/ui/Txt";
+import { RADIUS } from "@/theme/tokens";
+
+/** One of the buttons under the rows. `share` is its part of the width. */
+export function DockButton({
+  label,
+  share,
+  look = "soft",
+  ...rest
+}: TouchProps & {
+  label: string;
+  share: number;
+  look?: "main" | "soft" | "marked";
+}) {
+  const buttons = useButtonStyles();
+  const tints = useTints();
+  const { fill, ink } = {
+    main: { fill: buttons.main, ink: "onMain" as const },
+    soft: { fill: buttons.soft, ink: "neutral" as const },
+    marked: { fill: tints.gold, ink: "gold" as const },
+  }[look];
+  return (
+    <Touch {...rest} style={[dockStyles.button, fill, { flexGrow: share }]}>
+      <Txt
+        variant={look === "main" ? "strong" : "fineStrong"}
+        ink={ink}
+        centered
+        style={look === "main" && dockStyles.tight}
+      >
+        {label}
+      </Txt>
+    </Touch>
+  );
+}
+
+export const dockStyles = StyleSheet.create({
+  button: {
+    flexBasis: 0,
+    minHeight: 46,
+    paddingHorizontal: 2,
+    justifyContent: "center",
+    borderRadius: RADIUS.panel - 2,
+  },
+  tight: { lineHeight: 18 },
+});

@@ -1,0 +1,74 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/Icon";
+import { layout, useTints } from "@/components/ui/Panel";
+import { Touch } from "@/components/ui/Touch";
+import { Txt } from "@/components/ui/Txt";
+import { useFormats } from "@/i18n/LanguageProvider";
+import { balanceOf } from "@/state/records/selectors";
+import type { Round } from "@/storage/schema";
+import { SPACE } from "@/theme/tokens";
+import { useSkin } from "@/theme/useSkin";
+import { RESULT_TONES } from "../common/tones";
+import { adviceStyles } from "./AdvicePanel";
+import { useRound } from "./roundContext";
+
+export function RoundResult({
+  round,
+  onPress,
+}: {
+  round: Round;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const tints = useTints();
+  const { tones } = useSkin();
+  const session = useRound((view) => view.session);
+  if (!round.result) return null;
+
+  const tone = RESULT_TONES[round.result];
+  const word = t(`result.${round.result}`);
+  const headline =
+    round.payout === null ? word : `${word} ${formats.change(round.payout)}`;
+  const aboutRound = [
+    t("common.round", { number: round.number }),
+    round.creditSpent && t("finish.creditSpent"),
+    round.claimed &&
+      t("finish.claimed", { result: t(`result.${round.claimed}`) }),
+  ];
+  const aboutSession = [
+    t("finish.balance", { amount: formats.money(balanceOf(session)) }),
+    t("common.unresolved", { count: session.unresolvedCount }),
+  ];
+
+  return (
+    <Touch
+      testID="round-result"
+      onPress={onPress}
+      style={[adviceStyles.panel, styles.panel, tints[tone]]}
+    >
+      <View aria-live="polite" style={layout.fill}>
+        <Txt variant={headline.length > 20 ? "heading" : "title"} ink={tone}>
+          {`${headline} `}
+        </Txt>
+        {[aboutRound, aboutSession].map((facts) => (
+          <Txt key={facts[0] || ""} variant="small" style={styles.fact}>
+            {`${facts.filter(Boolean).join(" · ")} `}
+          </Txt>
+        ))}
+      </View>
+      <Icon name="edit-2" size={18} color={tones[tone].ink} />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs,
+    paddingEnd: 12,
+  },
+  fact: { lineHeight: 16 },
+});

@@ -1,0 +1,89 @@
+import {
+  type Advice,
+  type Alternative,
+  amongRules,
+  pipsLabel,
+  type RuleKey,
+  type RuleSetting,
+  type TableRules,
+} from "@blackjack/rules";
+import type { TFunction } from "i18next";
+
+type PlayAdvice = Extract<Advice, { state: "play" }>;
+
+const rangeText = (doubleOn: string) =>
+  `\u2066${doubleOn.replace("-", "–")}\u2069`;
+
+export function handLabel({ kind, figure }: PlayAdvice["row"]): string {
+  return kind === "pair"
+    ? `${pipsLabel(figure)},${pipsLabel(figure)}`
+    : String(figure);
+}
+
+/** The rule, as it stands at this table, that made this the play. */
+function decidingRule(t: TFunction, key: RuleKey, rules: TableRules): string {
+  if (key === "h17")
+    return t(rules.h17 ? "advice.rule.h17On" : "advice.rule.h17Off");
+  if (key === "das")
+    return t(
+      rules.das ? "advice.rule.dasOn" : "advice.obstacle.noDoubleAfterSplit",
+    );
+  if (key === "surrender") return t("advice.rule.surrenderOn");
+  if (key === "rsa") return t("advice.rule.rsaOn");
+  if (key === "maxHands") return t("advice.rule.maxHands");
+  if (rules.doubleOn === "any") return t("advice.rule.doubleAny");
+  return t("advice.rule.doubleRange", { range: rangeText(rules.doubleOn) });
+}
+
+function conditionOf({ key, value }: RuleSetting) {
+  if (key === "doubleOn") return value === "any" ? "doubleAny" : "doubleRange";
+  if (key === "maxHands" || key === "bjPayout") return "maxHands";
+  return `${key}${value ? "On" : "Off"}` as const;
+}
+
+export function alternativeText(
+  t: TFunction,
+  { setting, play }: Alternative,
+): string {
+  return t(`advice.if.${conditionOf(setting)}`, {
+    play: t(`play.${play}`),
+    range: rangeText(String(setting.value)),
+    limit: setting.value,
+  });
+}
+
+/** The hand, the upcard, and what decided the play. */
+export function reasonText(
+  t: TFunction,
+  advice: PlayAdvice,
+  rules: TableRules,
+): string {
+  const { row, upcard, obstacle, alternatives } = advice;
+  const spot = t(`advice.spot.${row.kind}`, {
+    hand: handLabel(row),
+    upcard: pipsLabel(upcard),
+  });
+  if (obstacle)
+    return `${spot} ${t(`advice.obstacle.${obstacle}`, { range: rangeText(rules.doubleOn) })}`;
+  const deciding = alternatives[0]?.setting.key;
+  return `${spot} ${deciding ? decidingRule(t, deciding, rules) : t("advice.anyRules")}`;
+}
+
+export function adviceWords(
+  t: TFunction,
+  advice: Advice,
+  rules: TableRules,
+  unconfirmed: readonly RuleKey[],
+) {
+  if (advice.state !== "play")
+    return {
+      word: t(`advice.state.${advice.state}`),
+      reason: t(`advice.hint.${advice.state}`),
+    };
+  const [doubt] = amongRules(advice.alternatives, unconfirmed);
+  const reason = reasonText(t, advice, rules);
+  return {
+    word: t(`play.${advice.play}`),
+    reason: doubt ? `${reason} ${alternativeText(t, doubt)}` : reason,
+  };
+}

@@ -1,0 +1,91 @@
+import type { Money, Result } from "@blackjack/rules";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/Button";
+import { FormError } from "@/components/ui/Note";
+import { Sheet } from "@/components/ui/Sheet";
+import { Txt } from "@/components/ui/Txt";
+import { useAppDispatch, useAppSelector } from "@/state/hooks";
+import { selectPlan } from "@/state/plan/selectors";
+import { watchRewardedAd } from "@/state/plan/thunks";
+import { useVip } from "@/state/plan/useVip";
+import { saveResult } from "@/state/records/resultThunks";
+
+export type BlockedWin = { roundId: string; stake: Money; result: Result };
+
+const PROBLEMS = {
+  skipped: "blocked.skipped",
+  failed: "blocked.failed",
+  offline: "common.offline",
+} as const;
+
+/** The three ways out. It closes by itself once the win can be paid for, and the player then saves it. */
+export function BlockedWinSheet({
+  win,
+  onSaved,
+  onPaywall,
+  onClose,
+}: {
+  win: BlockedWin;
+  onSaved: () => void;
+  onPaywall: () => void;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [problem, setProblem] = useState<keyof typeof PROBLEMS | null>(null);
+  const hasCredits = useAppSelector((state) => selectPlan(state).credits > 0);
+  const payable = useVip() || hasCredits;
+
+  useEffect(() => {
+    if (payable) onClose();
+  }, [payable, onClose]);
+
+  async function watchAd() {
+    const outcome = await dispatch(watchRewardedAd());
+    if (outcome !== "completed" && outcome !== "busy") setProblem(outcome);
+  }
+
+  function saveUnresolved() {
+    dispatch(
+      saveResult(win.roundId, {
+        result: "unresolved",
+        stake: win.stake,
+        claimed: win.result,
+      }),
+    );
+    onSaved();
+  }
+
+  return (
+    <Sheet
+      title={t("blocked.title")}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            testID="watch-ad"
+            icon="play-circle"
+            label={t("blocked.watchAd")}
+            onPress={watchAd}
+          />
+          <Button
+            testID="open-paywall"
+            icon="star"
+            label={t("blocked.getVip")}
+            onPress={onPaywall}
+          />
+          <Button
+            testID="save-unresolved"
+            look="main"
+            label={t("blocked.saveUnresolved")}
+            onPress={saveUnresolved}
+          />
+        </>
+      }
+    >
+      <Txt>{t("blocked.body")}</Txt>
+      <FormError text={problem && t(PROBLEMS[problem])} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { MONEY_UNIT, type Money, type Result } from "@blackjack/rules";
+import { unparse } from "papaparse";
+
+export type CsvRound = {
+  shoe: number;
+  number: number;
+  stake: Money;
+  result: Result;
+  payout: Money | null;
+  dealer: string;
+  me: string;
+  others: string;
+  createdAt: number;
+};
+
+const BYTE_ORDER_MARK = "\ufeff";
+// biome-ignore format: one list
+const COLUMNS = ["session", "shoe", "round", "stake", "result", "payout", "dealerCards", "myCards", "otherCards", "createdAt"];
+const FORMULA = /^[=+\-@＝＋－＠]/;
+
+const lines = (rows: unknown[][]) =>
+  rows.length === 0 ? "" : `${unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+
+/** Brackets stop a spreadsheet from reading "10 6" as a date. */
+const bracketed = (hands: string) =>
+  hands && `[${hands.replaceAll("|", "] [")}]`;
+
+export const csvHeader = () => BYTE_ORDER_MARK + lines([COLUMNS]);
+
+export function csvRounds(
+  session: string,
+  rounds: readonly CsvRound[],
+): string {
+  return lines(
+    rounds.map((round) => [
+      session,
+      round.shoe,
+      round.number,
+      round.stake / MONEY_UNIT,
+      round.result,
+      round.payout === null ? null : round.payout / MONEY_UNIT,
+      bracketed(round.dealer),
+      bracketed(round.me),
+      bracketed(round.others),
+      new Date(round.createdAt).toISOString(),
+    ]),
+  );
+}

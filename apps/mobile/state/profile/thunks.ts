@@ -1,0 +1,144 @@
+import { FULL_CREDITS } from "@blackjack/rules";
+import { hashPassword, passwordMatches } from "@/auth/passwords";
+import { canHash } from "@/auth/pbkdf2";
+import type { IdentityProblem } from "@/services/identity";
+import type { Edit, Profile } from "@/storage/schema";
+import { findAccount, findProfile, readProfile } from "@/storage/workingSet";
+import type { Edges } from "../edges";
+import type { Thunk } from "../makeStore";
+import { oneAtATime } from "../oneAtATime";
+import { drop, put, set } from "../records/edits";
+import { profileOpened, recordsEdited } from "../records/slice";
+import { selectProfile } from "./selectors";
+
+export type SignInProblem =
+  | IdentityProblem
+  | "offline"
+  | "notSetUp"
+  | "wrongPassword"
+  | "emailTaken"
+  | "needsBuild"
+  | "storage";
+
+type Who = Pick<Profile, "kind" | "externalId" | "email">;
+
+export function newProfileEdits(
+  { newId, now }: Edges,
+  who: Who,
+  id = newId(),
+): Edit[] {
+  return [
+    put("profiles", { ...who, id, language: "system", createdAt: now() }),
+    put("entitlements", {
+      id: newId(),
+      profileId: id,
+      vip: false,
+      plan: null,
+      expiresAt: null,
+      credits: FULL_CREDITS,
+      roundsSinceAd: 0,
+      updatedAt: now(),
+    }),
+  ];
+}
+
+/** Reads the profile that was signed in when the app last ran. */
+export const resumeProfile =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { preferences, vault }) => {
+    const id = await preferences.get("profileId");
+    if (id)
+      dispatch(
+        profileOpened(await vault.read((select) => readProfile(select, id))),
+      );
+  };
+
+/** Signs in to this person's profile, making it (with `alongside`) the first time. */
+const enter =
+  (who: Who, alongside: Edit[] = []): Thunk<Promise<undefined>> =>
+  async (dispatch, _getState, edges) => {
+    const known = await edges.vault.read((select) =>
+      findProfile(select, who.kind, who.externalId),
+    );
+    const id = known?.id ?? edges.newId();
+    edges.vault.save(
+      known
+        ? [set("profiles", id, { email: who.email })]
+        : [...alongside, ...newProfileEdits(edges, who, id)],
+    );
+    const records = await edges.vault.read((select) => readProfile(select, id));
+    await edges.preferences.set("profileId", id);
+    dispatch(profileOpened(records));
+  };
+
+const signingIn = (task: Thunk<Promise<SignInProblem | undefined>>) =>
+  oneAtATime((dispatch) => dispatch(task).catch(() => "storage" as const));
+
+export const continueAsGuest = () =>
+  signingIn(enter({ kind: "guest", externalId: null, email: null }));
+
+export const createAccount = (email: string, password: string) =>
+  signingIn(async (dispatch, _getState, { vault, newId, now }) => {
+    if (!canHash()) return "needsBuild";
+    if (await vault.read((select) => findAccount(select, email)))
+      return "emailTaken";
+    const account = {
+      id: newId(),
+      email,
+      ...(await hashPassword(password)),
+      createdAt: now(),
+    };
+    return dispatch(
+      enter({ kind: "local", externalId: account.id, email }, [
+        put("accounts", account),
+      ]),
+    );
+  });
+
+export const signInWithEmail = (email: string, password: string) =>
+  signingIn(async (dispatch, _getState, { vault }) => {
+    if (!canHash()) return "needsBuild";
+    const account = await vault.read((select) => findAccount(select, email));
+    if (!(await passwordMatches(password, account)) || !account)
+      return "wrongPassword";
+    return dispatch(enter({ kind: "local", externalId: account.id, email }));
+  });
+
+export const signInWithGoogle = () =>
+  signingIn(async (dispatch, _getState, { identity, isOffline }) => {
+    if (await isOffline()) return "offline";
+    if (!identity.isSetUp) return "notSetUp";
+    const answer = await identity.signIn();
+    if (!answer.identity) return answer.problem;
+    const { subject, email } = answer.identity;
+    return dispatch(enter({ kind: "google", externalId: subject, email }));
+  });
+
+export const signOut =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { preferences }) => {
+    dispatch(profileOpened(null));
+    await preferences.remove("profileId");
+  };
+
+/** The database removes every record under the profile along with it. */
+export const deleteAccount =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, { vault }) => {
+    const profile = selectProfile(getState());
+    if (!profile?.externalId) return;
+    vault.save([
+      drop("profiles", profile.id),
+      drop("accounts", profile.externalId),
+    ]);
+    await dispatch(signOut());
+  };
+
+export const saveLanguage =
+  (language: string): Thunk<Promise<void>> =>
+  async (dispatch, getState, { preferences }) => {
+    const profile = selectProfile(getState());
+    if (profile)
+      dispatch(recordsEdited([set("profiles", profile.id, { language })]));
+    await preferences.set("language", language);
+  };

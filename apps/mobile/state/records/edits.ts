@@ -1,0 +1,49 @@
+import type { Edit, Records, TableName, Tables } from "@/storage/schema";
+
+type Identified = { id: string };
+
+export const put = <T extends TableName>(table: T, record: Tables[T]) =>
+  ({ op: "put", table, record }) as Edit;
+
+export const set = <T extends TableName>(
+  table: T,
+  id: string,
+  fields: Partial<Tables[T]>,
+) => ({ op: "set", table, id, fields }) as Edit;
+
+export const drop = (table: TableName, id: string) =>
+  ({ op: "drop", table, id }) as Edit;
+
+function edited(list: readonly Identified[], edit: Edit): Identified[] {
+  if (edit.op === "put") return [...list, edit.record];
+  if (edit.op === "drop") return list.filter(({ id }) => id !== edit.id);
+  return list.map((record) =>
+    record.id === edit.id ? { ...record, ...edit.fields } : record,
+  );
+}
+
+export function applyEdits(records: Records, edits: readonly Edit[]): Records {
+  const next: Record<TableName, Identified[]> = { ...records };
+  for (const edit of edits) next[edit.table] = edited(next[edit.table], edit);
+  return next as Records;
+}
+
+/** The edits that take back the given ones. They name only the fields that were touched. */
+export function inverseOf(records: Records, edits: readonly Edit[]): Edit[] {
+  return edits
+    .map((edit) => {
+      if (edit.op === "put") return drop(edit.table, edit.record.id);
+      const list: readonly (Identified & Record<string, unknown>)[] =
+        records[edit.table];
+      const before = list.find(({ id }) => id === edit.id);
+      if (!before) throw new Error(`No such record in ${edit.table}`);
+      if (edit.op === "drop")
+        return { op: "put", table: edit.table, record: before } as Edit;
+      const fields = Object.keys(edit.fields).map((name) => [
+        name,
+        before[name],
+      ]);
+      return set(edit.table, edit.id, Object.fromEntries(fields));
+    })
+    .reverse();
+}

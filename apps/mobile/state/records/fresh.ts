@@ -1,0 +1,44 @@
+import type { Decks } from "@blackjack/rules";
+import type { Round, Session, Shoe } from "@/storage/schema";
+import type { Edges } from "../edges";
+
+export function freshShoe(
+  { newId, now }: Edges,
+  sessionId: string,
+  index: number,
+  decks: Decks,
+): Shoe {
+  return {
+    id: newId(),
+    sessionId,
+    index,
+    decks,
+    missedCards: false,
+    startedAt: now(),
+    closedAt: null,
+  };
+}
+
+export function freshRound(
+  { newId, now }: Edges,
+  session: Session,
+  shoe: Shoe,
+  number: number,
+): Round {
+  return {
+    id: newId(),
+    sessionId: session.id,
+    shoeId: shoe.id,
+    number,
+    stake: session.defaultStake,
+    result: null,
+    claimed: null,
+    payout: null,
+    bjPayout: null,
+    creditSpent: false,
+    doubled: [false],
+    currentHand: 0,
+    shuffleAfter: false,
+    createdAt: now(),
+  };
+}

@@ -1,0 +1,68 @@
+import { type Money, payoutOf, type Result } from "@blackjack/rules";
+import type { Edit } from "@/storage/schema";
+import { creditEdits } from "../plan/credits";
+import { put, set } from "./edits";
+import { freshRound } from "./fresh";
+import { type RoundView, selectRoundView } from "./roundView";
+import { nextShoe } from "./shoeThunks";
+import { type Attempt, takeStep } from "./steps";
+
+export type Settlement = { result: Result; stake: Money; claimed?: Result };
+
+/** A finished round keeps the blackjack payout that it had. */
+export const bjPayoutOf = ({ round, rules }: RoundView) =>
+  round.bjPayout ?? rules.bjPayout;
+
+/** The round's result, with the session's totals kept in step. */
+export function resultEdits(
+  view: RoundView,
+  { result, stake, claimed }: Settlement,
+  now: number,
+): Edit[] {
+  const { round, session } = view;
+  const bjPayout = bjPayoutOf(view);
+  const payout = payoutOf(result, stake, bjPayout);
+  const finishing = round.result === null;
+  return [
+    set("rounds", round.id, {
+      result,
+      stake,
+      payout,
+      bjPayout,
+      claimed: result === "unresolved" ? (claimed ?? round.claimed) : null,
+      createdAt: finishing ? now : round.createdAt,
+    }),
+    set("sessions", session.id, {
+      roundCount: session.roundCount + Number(finishing),
+      unresolvedCount:
+        session.unresolvedCount +
+        Number(result === "unresolved") -
+        Number(round.result === "unresolved"),
+      net: session.net + (payout ?? 0) - (round.payout ?? 0),
+    }),
+  ];
+}
+
+/** Finishes the open round and opens the next, or corrects a finished one. */
+export const saveResult =
+  (roundId: string, settlement: Settlement): Attempt =>
+  (dispatch, getState, edges) => {
+    const view = selectRoundView(getState(), roundId);
+    const { round, session, shoe } = view;
+    const { result, stake, claimed } = settlement;
+    if (result === round.result && stake === round.stake && !claimed) return;
+    const planEdits = creditEdits(getState(), round, result, edges.now());
+    if (!planEdits) return { code: "noCredit" };
+    const edits = resultEdits(view, settlement, edges.now());
+    if (round.result !== null)
+      return dispatch(takeStep("correctRound", view, edits, { planEdits }));
+
+    const shuffle = round.shuffleAfter
+      ? nextShoe(edges, view)
+      : { next: shoe, edits: [] };
+    edits.push(
+      ...shuffle.edits,
+      put("rounds", freshRound(edges, session, shuffle.next, round.number + 1)),
+    );
+    return dispatch(takeStep("finishRound", view, edits, { planEdits }));
+  };

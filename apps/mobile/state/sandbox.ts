@@ -1,0 +1,56 @@
+import { FIRST_RULES, MONEY_UNIT, RULE_KEYS } from "@blackjack/rules";
+import type { Confirmations } from "@/storage/schema";
+import { draftChanged } from "./draft/slice";
+import type { Edges } from "./edges";
+import { makeStore, type Store } from "./makeStore";
+import { newProfileEdits } from "./profile/thunks";
+import { startSession } from "./records/sessionThunks";
+import { recordsEdited } from "./records/slice";
+
+const absent = (): never => {
+  throw new Error("The sandbox has no services");
+};
+
+/** A store with a practice session, handed nothing through which it could write, show an ad or read the real plan. */
+export function makeSandbox(): Store {
+  let ids = 0;
+  const edges: Edges = {
+    vault: {
+      save() {},
+      watch() {},
+      hasUnsaved: () => false,
+      flush: absent,
+      read: absent,
+    },
+    preferences: { get: absent, set: absent, remove: absent },
+    ads: {
+      showRewarded: absent,
+      showInterstitial: absent,
+      showAppOpen: absent,
+    },
+    identity: { isSetUp: false, signIn: absent },
+    billingFor: absent,
+    isOffline: absent,
+    shareCsv: absent,
+    now: Date.now,
+    newId: () => String(++ids),
+  };
+  const store = makeStore(edges);
+  const confirmed = Object.fromEntries(
+    [...RULE_KEYS, "decks"].map((key) => [key, true]),
+  ) as Confirmations;
+  store.dispatch(
+    recordsEdited(
+      newProfileEdits(edges, { kind: "guest", externalId: null, email: null }),
+    ),
+  );
+  store.dispatch(draftChanged({ ...FIRST_RULES, confirmed }));
+  store.dispatch(
+    startSession({
+      name: "",
+      startBalance: 500 * MONEY_UNIT,
+      defaultStake: 10 * MONEY_UNIT,
+    }),
+  );
+  return store;
+}

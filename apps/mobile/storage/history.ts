@@ -1,0 +1,90 @@
+import type { Money, Result } from "@blackjack/rules";
+import type { Round, Session } from "./schema";
+import type { Select } from "./sql";
+
+/** Records numbered below `before`, newest first. */
+export type PageQuery = { before: number; limit: number };
+
+/** A finished round with each row's ranks as text; my hands are separated by "|". */
+export type RoundLine = Pick<
+  Round,
+  "id" | "number" | "stake" | "claimed" | "payout" | "createdAt"
+> & {
+  result: Result;
+  shoe: number;
+  dealer: string;
+  me: string;
+  others: string;
+};
+
+const ranksWhere = (condition: string) =>
+  `coalesce((SELECT group_concat(rank, ' ') FROM (SELECT rank FROM cards
+    WHERE roundId = rounds.id AND NOT deleted AND ${condition} ORDER BY seq)), '')`;
+
+const ROUND_LINES = `
+  SELECT rounds.id, number, stake, result, claimed, payout, createdAt, shoes."index" AS shoe,
+    ${ranksWhere(`"row" = 'dealer'`)} AS dealer,
+    (SELECT group_concat(${ranksWhere(`"row" = 'me' AND handIndex = hand.key`)}, '|')
+      FROM json_each(doubled) AS hand) AS me,
+    ${ranksWhere(`"row" = 'others'`)} AS others
+  FROM rounds JOIN shoes ON shoes.id = shoeId
+  WHERE rounds.sessionId = ? AND result IS NOT NULL`;
+
+export function readSessions(
+  select: Select,
+  profileId: string,
+  { before, limit }: PageQuery,
+) {
+  return select<Session>(
+    "SELECT * FROM sessions WHERE profileId = ? AND number < ? ORDER BY number DESC LIMIT ?",
+    profileId,
+    before,
+    limit,
+  );
+}
+
+export async function readSession(
+  select: Select,
+  profileId: string,
+  sessionId: string,
+) {
+  const [session] = await select<Session>(
+    "SELECT * FROM sessions WHERE id = ? AND profileId = ?",
+    sessionId,
+    profileId,
+  );
+  return session;
+}
+
+export function readRoundLines(
+  select: Select,
+  sessionId: string,
+  { before, limit }: PageQuery,
+  onlyUnresolved = false,
+) {
+  const filter = onlyUnresolved ? "AND result = 'unresolved'" : "";
+  return select<RoundLine>(
+    `${ROUND_LINES} ${filter} AND number < ? ORDER BY number DESC LIMIT ?`,
+    sessionId,
+    before,
+    limit,
+  );
+}
+
+/** The confirmed balance at the start and after each confirmed round. */
+export async function readBalances(
+  select: Select,
+  session: Session,
+): Promise<Money[]> {
+  const payouts = await select<{ payout: Money }>(
+    "SELECT payout FROM rounds WHERE sessionId = ? AND payout IS NOT NULL ORDER BY number",
+    session.id,
+  );
+  let balance = session.startBalance;
+  const balances = [balance];
+  for (const { payout } of payouts) {
+    balance += payout;
+    balances.push(balance);
+  }
+  return balances;
+}

@@ -1,0 +1,4 @@
+import { records } from "./001-records";
+
+/** Append only: a database's user_version is the number of steps it has run. */
+export const MIGRATIONS: readonly string[] = [records];

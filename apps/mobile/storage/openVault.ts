@@ -1,0 +1,44 @@
+import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import { MIGRATIONS } from "./migrations";
+import { preferences } from "./preferences";
+import { type Vault, vaultOn } from "./vault";
+
+const FIRST_FILE = "records.db";
+
+export class NewerRecordsError extends Error {}
+
+async function migrate(db: SQLiteDatabase, expectRecords: boolean) {
+  const header = await db.getFirstAsync<{ version: number; objects: number }>(
+    "SELECT user_version AS version, (SELECT count(*) FROM sqlite_master) AS objects FROM pragma_user_version",
+  );
+  if (!header) throw new Error("The database has no header");
+  if (header.version > MIGRATIONS.length) throw new NewerRecordsError();
+  if (header.version < 1 && (expectRecords || header.objects > 0))
+    throw new Error("The database has lost its records");
+  for (const [index, sql] of MIGRATIONS.entries()) {
+    if (index < header.version) continue;
+    await db.withTransactionAsync(() =>
+      db.execAsync(`${sql} PRAGMA user_version = ${index + 1};`),
+    );
+  }
+}
+
+/** Throws, with the file untouched, when it is unreadable or from a newer version. */
+export async function openVault(): Promise<Vault> {
+  const [chosen, created] = await Promise.all([
+    preferences.get("recordsFile"),
+    preferences.get("recordsCreated"),
+  ]);
+  const file = chosen ?? FIRST_FILE;
+  const db = await openDatabaseAsync(file);
+  await migrate(db, created === file);
+  await db.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;");
+  if (created !== file) await preferences.set("recordsCreated", file);
+  return vaultOn(db);
+}
+
+/** Leaves an unreadable file where it is, and has the next launch begin a new one. */
+export async function setRecordsAside(now: number) {
+  await preferences.remove("profileId");
+  await preferences.set("recordsFile", `records-${now}.db`);
+}

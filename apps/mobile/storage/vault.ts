@@ -1,0 +1,70 @@
+import type { SQLiteDatabase } from "expo-sqlite";
+import type { Edit } from "./schema";
+import { readerOf, type Select, writerOf } from "./sql";
+
+const RETRY_MS = 2000;
+
+/** The one queue in front of the database. */
+export type Vault = {
+  /** Queues one action's edits, to be written together and in order. */
+  save(edits: readonly Edit[]): void;
+  /** Resolves once all that was saved is on disk, and rejects if it can't be. */
+  flush(): Promise<void>;
+  /** Runs after every earlier save, so it never sees stale records. */
+  read<T>(query: (select: Select) => Promise<T>): Promise<T>;
+  hasUnsaved(): boolean;
+  watch(listener: (failing: boolean) => void): void;
+};
+
+export function vaultOn(db: SQLiteDatabase): Vault {
+  const write = writerOf(db);
+  const select = readerOf(db);
+  const backlog: Edit[] = [];
+  let turn: Promise<unknown> = Promise.resolve();
+  let retry: ReturnType<typeof setTimeout> | null = null;
+  let report = (_failing: boolean) => {};
+
+  async function writeBacklog() {
+    if (backlog.length === 0) return;
+    const batch = [...backlog];
+    const wasFailing = retry !== null;
+    if (retry) clearTimeout(retry);
+    try {
+      await write(batch);
+    } catch (error) {
+      retry = setTimeout(writeSoon, RETRY_MS);
+      if (!wasFailing) report(true);
+      throw error;
+    }
+    backlog.splice(0, batch.length);
+    retry = null;
+    if (!wasFailing) return;
+    report(false);
+    writeSoon();
+  }
+
+  function read<T>(query: (select: Select) => Promise<T>): Promise<T> {
+    const result = turn.then(writeBacklog).then(() => query(select));
+    turn = result.catch(() => {});
+    return result;
+  }
+
+  const flush = () => read(async () => {});
+
+  function writeSoon() {
+    flush().catch(() => {});
+  }
+
+  return {
+    save(edits) {
+      backlog.push(...edits);
+      if (!retry) writeSoon();
+    },
+    flush,
+    read,
+    hasUnsaved: () => backlog.length > 0,
+    watch(listener) {
+      report = listener;
+    },
+  };
+}
