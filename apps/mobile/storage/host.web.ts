@@ -24,12 +24,6 @@ export const host: typeof phoneHost = {
     return claimed;
   },
 
-  guardUnsaved(vault) {
-    window.addEventListener("beforeunload", (event) => {
-      if (vault.hasUnsaved()) event.preventDefault();
-    });
-  },
-
   // expo-sqlite's worker never recovers from a failed start.
   relaunch: () => window.location.reload(),
 };

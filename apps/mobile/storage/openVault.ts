@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import { journalFor } from "./journal";
 import { MIGRATIONS } from "./migrations";
 import { preferences } from "./preferences";
 import { type Vault, vaultOn } from "./vault";
@@ -34,7 +35,10 @@ export async function openVault(): Promise<Vault> {
   await migrate(db, created === file);
   await db.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;");
   if (created !== file) await preferences.set("recordsCreated", file);
-  return vaultOn(db);
+  const progress = await db.getFirstAsync<{ editsWritten: number }>(
+    "SELECT editsWritten FROM progress",
+  );
+  return vaultOn(db, progress?.editsWritten, journalFor(file));
 }
 
 /** Leaves an unreadable file where it is, and has the next launch begin a new one. */

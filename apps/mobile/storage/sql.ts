@@ -51,12 +51,11 @@ function statementOf(edit: Edit): [sql: string, values: unknown[]] {
   ];
 }
 
-/** Returns a function that writes a list of edits whole or not at all. */
+/** Returns a function that writes a list of edits whole or not at all, with the count of all edits so far. */
 export function writerOf(db: SQLiteDatabase) {
   const prepared = new Map<string, SQLiteStatement>();
 
-  async function run(edit: Edit) {
-    const [sql, values] = statementOf(edit);
+  async function run(sql: string, values: unknown[]) {
     const statement = prepared.get(sql) ?? (await db.prepareAsync(sql));
     // A statement that failed reports its error again when it is next reset.
     prepared.delete(sql);
@@ -69,8 +68,9 @@ export function writerOf(db: SQLiteDatabase) {
     prepared.set(sql, statement);
   }
 
-  return (edits: readonly Edit[]) =>
+  return (edits: readonly Edit[], editsWritten: number) =>
     db.withTransactionAsync(async () => {
-      for (const edit of edits) await run(edit);
+      for (const edit of edits) await run(...statementOf(edit));
+      await run("UPDATE progress SET editsWritten = ?", [editsWritten]);
     });
 }

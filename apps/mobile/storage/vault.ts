@@ -1,4 +1,5 @@
 import type { SQLiteDatabase } from "expo-sqlite";
+import type { Journal } from "./journal";
 import type { Edit } from "./schema";
 import { readerOf, type Select, writerOf } from "./sql";
 
@@ -16,10 +17,19 @@ export type Vault = {
   watch(listener: (failing: boolean) => void): void;
 };
 
-export function vaultOn(db: SQLiteDatabase): Vault {
+export function vaultOn(
+  db: SQLiteDatabase,
+  editsBefore = 0,
+  journal?: Journal,
+): Vault {
   const write = writerOf(db);
   const select = readerOf(db);
-  const backlog: Edit[] = [];
+  let written = editsBefore;
+  const left = journal?.read();
+  // The database may have taken some of what the last run left behind.
+  const backlog =
+    left && left.from <= written ? left.edits.slice(written - left.from) : [];
+  const keepBacklog = () => journal?.keep({ from: written, edits: backlog });
   let turn: Promise<unknown> = Promise.resolve();
   let retry: ReturnType<typeof setTimeout> | null = null;
   let report = (_failing: boolean) => {};
@@ -30,13 +40,15 @@ export function vaultOn(db: SQLiteDatabase): Vault {
     const wasFailing = retry !== null;
     if (retry) clearTimeout(retry);
     try {
-      await write(batch);
+      await write(batch, written + batch.length);
     } catch (error) {
       retry = setTimeout(writeSoon, RETRY_MS);
       if (!wasFailing) report(true);
       throw error;
     }
     backlog.splice(0, batch.length);
+    written += batch.length;
+    keepBacklog();
     retry = null;
     if (!wasFailing) return;
     report(false);
@@ -55,9 +67,13 @@ export function vaultOn(db: SQLiteDatabase): Vault {
     flush().catch(() => {});
   }
 
+  keepBacklog();
+  writeSoon();
+
   return {
     save(edits) {
       backlog.push(...edits);
+      keepBacklog();
       if (!retry) writeSoon();
     },
     flush,

@@ -20,7 +20,13 @@ export type TapTarget = {
 
 export type QuickTapProps = Pick<
   ViewProps,
-  "testID" | "style" | "role" | "aria-label" | "aria-selected" | "aria-checked"
+  | "testID"
+  | "style"
+  | "role"
+  | "aria-label"
+  | "accessibilityHint"
+  | "aria-selected"
+  | "aria-checked"
 > & {
   onTap: () => void;
   disabled?: boolean;

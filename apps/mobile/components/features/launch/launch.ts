@@ -42,7 +42,6 @@ export async function launch(onWaiting: () => void): Promise<Launch> {
       newId: () => uuid(),
     });
     await store.dispatch(resumeProfile());
-    host.guardUnsaved(vault);
     return { store, ads };
   } catch (error) {
     return {

@@ -36,7 +36,7 @@ function HandTab({ index }: { index: number }) {
       testID={`hand-${number}`}
       role="tab"
       aria-selected={selected}
-      aria-label={`${t("row.hand", { number })}: ${total}${doubled ? `, ${t("table.doubled")}` : ""}`}
+      accessibilityHint={`${t("row.hand", { number })}${doubled ? `, ${t("table.doubled")}` : ""}`}
       onTap={() => dispatch(selectHand(roundId, index))}
       style={[styles.tab, selected && styles.selected]}
     >
@@ -84,7 +84,6 @@ function DoubleButton() {
       testID="double"
       role="switch"
       aria-checked={doubled}
-      aria-label={t("table.double")}
       disabled={!possible}
       onTap={() => dispatch(toggleDouble(roundId))}
       style={[styles.action, doubled && styles.doubled]}

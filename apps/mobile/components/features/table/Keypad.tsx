@@ -18,6 +18,8 @@ import { KEY_LINES } from "./keyLines";
 import { KEY_GAP } from "./metrics";
 import { useAttempt, useRound, useRoundId } from "./roundContext";
 
+/** A browser reads out the row's group, then the key's own rank and count. */
+const NAMED_BY_CONTENT = process.env.EXPO_OS === "web";
 const SHARING_THE_TENS: readonly Rank[] = ["J", "Q", "K"];
 
 function UnseenCount({ pips, row }: { pips: Pips; row: RowName }) {
@@ -56,7 +58,11 @@ export function Keypad({ row }: { row: RowName }) {
             <QuickTap
               key={rank}
               testID={`key-${row}-${rank}`}
-              aria-label={t("table.addCard", { row: t(`row.${row}`), rank })}
+              aria-label={
+                NAMED_BY_CONTENT
+                  ? undefined
+                  : t("table.addCard", { row: t(`row.${row}`), rank })
+              }
               onTap={() => record(rank)}
               style={[styles.key, rank === "10" && styles.wide]}
             >

@@ -1,0 +1,4 @@
+export const progress = `
+CREATE TABLE progress (editsWritten INTEGER NOT NULL) STRICT;
+INSERT INTO progress VALUES (0);
+`;

@@ -1,0 +1,70 @@
+import { readdirSync } from "node:fs";
+import { expect, test } from "./support/player";
+
+const CODES = readdirSync("apps/mobile/i18n/locales").map((file) =>
+  file.replace(".json", ""),
+);
+
+/** Text that leaves its control, keys that are small or off the screen, and any scrolling. */
+function misfits() {
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)].filter(
+      (node) => node.offsetParent,
+    );
+  const found = [];
+  for (const control of shown(
+    "button, [role=switch], [role=tab], [data-testid=bust]",
+  )) {
+    const box = control.getBoundingClientRect();
+    const range = document.createRange();
+    for (const text of control.querySelectorAll("[dir=auto]")) {
+      range.selectNodeContents(text);
+      const ink = range.getBoundingClientRect();
+      if (
+        ink.left < box.left - 1 ||
+        ink.right > box.right + 1 ||
+        text.getBoundingClientRect().bottom > box.bottom + 2
+      )
+        found.push(`${control.dataset.testid}: ${text.textContent}`);
+    }
+    if (
+      /^key-/.test(control.dataset.testid) &&
+      (box.width < 44 || box.height < 44 || box.bottom > innerHeight)
+    )
+      found.push(control.dataset.testid);
+  }
+  const scrolls = shown("div").some(
+    (node) =>
+      getComputedStyle(node).overflowY === "auto" &&
+      node.scrollHeight > node.clientHeight,
+  );
+  return scrolls ? [...found, "scrolls"] : found;
+}
+
+for (const code of CODES)
+  test.describe(code, () => {
+    test.use({ locale: code, deviceScaleFactor: 1.5 });
+    test("the Table fits 360 × 616", async ({ page, player }, info) => {
+      await player.sitDown();
+      await expect(page.locator("html")).toHaveAttribute("lang", code);
+      const found = await page.evaluate(misfits);
+      await player.finish("unresolved");
+      found.push(...(await page.evaluate(misfits)));
+      await player.buyVip();
+      await player.tap(
+        "key-dealer-A",
+        "key-me-8",
+        "key-me-8",
+        "split",
+        "key-me-3",
+      );
+      found.push(...(await page.evaluate(misfits)));
+      await page.screenshot({ path: info.outputPath(`table-${code}.png`) });
+      expect([...new Set(found)]).toEqual([]);
+      const [ace, seven] = [
+        await player.at("key-me-A").boundingBox(),
+        await player.at("key-me-7").boundingBox(),
+      ];
+      expect(ace.x).toBeLessThan(seven.x);
+    });
+  });

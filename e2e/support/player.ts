@@ -1,0 +1,53 @@
+import { test as base, expect } from "@playwright/test";
+
+/** Drives the app by its test ids, as a finger would. */
+export function playerOn(page) {
+  const at = (id) => page.getByTestId(id).filter({ visible: true });
+  const tap = async (...ids) => {
+    for (const id of ids) await at(id).first().tap();
+  };
+  const player = {
+    at,
+    tap,
+    async deal(row, ranks) {
+      await tap(...ranks.split(" ").map((rank) => `key-${row}-${rank}`));
+    },
+    async startSession(fields = {}) {
+      await tap("home-new-session");
+      for (const [name, text] of Object.entries(fields))
+        await at(`field-${name}`).fill(text);
+      await tap("form-submit");
+      await expect(at("finish-round")).toBeVisible();
+    },
+    async sitDown(fields = {}) {
+      await tap("signin-guest");
+      await player.startSession(fields);
+    },
+    async finish(...results) {
+      for (const result of results)
+        await tap("finish-round", `result-${result}`);
+    },
+    async buyVip() {
+      await tap("bust", "plan-monthly");
+      await expect(at("finish-round")).toBeVisible();
+    },
+    async restart() {
+      await page.goto("/");
+    },
+  };
+  return player;
+}
+
+export const test = base.extend({
+  serviceWorkers: "block",
+  reducedMotion: "reduce",
+  player: async ({ page }, use) => {
+    const errors = [];
+    page.on("pageerror", (error) => errors.push(error.message));
+    await page.goto("/");
+    await use(playerOn(page));
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,108 @@
+import { expect, test } from "./support/player";
+
+async function fingersOn(page, player) {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  async function centre(testId, id = 0) {
+    await player.at(testId).tap({ trial: true });
+    const { x, y, width, height } = await player.at(testId).boundingBox();
+    return { id, x: x + width / 2, y: y + height / 2 };
+  }
+  async function tapAt(point) {
+    await send("touchStart", [point]);
+    await send("touchEnd", []);
+  }
+  return { send, centre, tapAt };
+}
+
+test("overlapping thumbs and quick taps all count, and a swipe doesn't", async ({
+  page,
+  player,
+}) => {
+  await player.sitDown();
+  const { send, centre, tapAt } = await fingersOn(page, player);
+  const [left, right] = [
+    await centre("key-others-2", 1),
+    await centre("key-dealer-7", 2),
+  ];
+  for (let round = 0; round < 10; round++) {
+    await send("touchStart", [left]);
+    await send("touchStart", [left, right]);
+    await send("touchEnd", [left]);
+    await send("touchEnd", []);
+  }
+  for (let tap = 0; tap < 10; tap++) await tapAt(left);
+  await send("touchStart", [left]);
+  await send("touchMove", [{ ...left, x: left.x + 90 }]);
+  await send("touchEnd", []);
+  await expect(player.at("card-others")).toHaveText(Array(20).fill("2"));
+  await expect(player.at("card-dealer")).toHaveText(Array(10).fill("7"));
+});
+
+test("a mouse and a keyboard each record one card", async ({ player }) => {
+  await player.sitDown();
+  await player.at("key-me-4").click();
+  await player.at("key-me-5").press("Enter");
+  await player.at("key-me-6").press("Space");
+  await expect(player.at("card-me")).toHaveText(["4", "5", "6"]);
+});
+
+test("a double tap on Win saves once and hits nothing beneath", async ({
+  page,
+  player,
+}) => {
+  await player.sitDown();
+  await player.tap("finish-round");
+  const { centre, tapAt } = await fingersOn(page, player);
+  const win = await centre("result-win");
+  // The clock stands still, so the two taps are a double tap on any machine.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await tapAt(win);
+  await expect(player.at("round-result")).toBeVisible();
+  await tapAt(win);
+  await page.clock.resume();
+  await player.tap("key-dealer-A");
+  await expect(player.at("rounds-recorded")).toHaveText("1 round");
+  await expect(player.at("cards-seen")).toHaveText("1 / 312 seen");
+});
+
+test("mistakes are mended: a rank, a row, a round and a missed shuffle", async ({
+  player,
+}) => {
+  await player.sitDown();
+  await player.tap("key-me-10", "key-me-9", "key-dealer-5");
+  await player.finish("loss");
+  await player.tap("key-dealer-K", "card-dealer", "move-previous");
+  await player.tap(
+    "key-me-6",
+    "card-me",
+    "move-dealer",
+    "key-me-4",
+    "card-me",
+    "edit-5",
+    "key-me-6",
+  );
+  await expect(player.at("advice")).toHaveText("Double");
+  await player.finish("push");
+  await player.tap(
+    "round-result",
+    "shoe-started-here",
+    "finish-round",
+    "result-win",
+    "back",
+  );
+  await expect(player.at("cards-seen")).toHaveText("3 / 312 seen");
+  await expect(player.at("round-result")).toContainText("Balance 500");
+  await player.tap("undo", "undo");
+  await expect(player.at("cards-seen")).toHaveText("7 / 312 seen");
+  await player.tap(
+    "key-me-2",
+    "end-session",
+    "finish-first",
+    "result-loss",
+    "home-history",
+  );
+  await expect(player.at("history-session")).toHaveText([/3 rounds−20/]);
+});
