@@ -34,21 +34,34 @@ export function vaultOn(
   let retry: ReturnType<typeof setTimeout> | null = null;
   let report = (_failing: boolean) => {};
 
+  function markWritten(count: number) {
+    backlog.splice(0, count);
+    written += count;
+    keepBacklog();
+  }
+
+  /** A commit can land and still report failure, and its edits can't all be repeated. */
+  async function dropWhatLanded() {
+    const [progress] = await select<{ editsWritten: number }>(
+      "SELECT editsWritten FROM progress",
+    );
+    if (progress) markWritten(progress.editsWritten - written);
+  }
+
   async function writeBacklog() {
     if (backlog.length === 0) return;
-    const batch = [...backlog];
     const wasFailing = retry !== null;
     if (retry) clearTimeout(retry);
     try {
+      if (wasFailing) await dropWhatLanded();
+      const batch = [...backlog];
       await write(batch, written + batch.length);
+      markWritten(batch.length);
     } catch (error) {
       retry = setTimeout(writeSoon, RETRY_MS);
       if (!wasFailing) report(true);
       throw error;
     }
-    backlog.splice(0, batch.length);
-    written += batch.length;
-    keepBacklog();
     retry = null;
     if (!wasFailing) return;
     report(false);

@@ -50,7 +50,8 @@ export const saveResult =
     const view = selectRoundView(getState(), roundId);
     const { round, session, shoe } = view;
     const { result, stake, claimed } = settlement;
-    if (result === round.result && stake === round.stake && !claimed) return;
+    const sameClaim = !claimed || claimed === round.claimed;
+    if (result === round.result && stake === round.stake && sameClaim) return;
     const planEdits = creditEdits(getState(), round, result, edges.now());
     if (!planEdits) return { code: "noCredit" };
     const edits = resultEdits(view, settlement, edges.now());
