@@ -1,0 +1,82 @@
+import { parse } from "csv-parse/sync";
+import { buyPlan } from "@/state/plan/thunks";
+import { splitHand } from "@/state/records/handThunks";
+import { exportCsv } from "@/state/records/historyThunks";
+import { OPEN_ROUND } from "@/state/records/roundView";
+import { atTable } from "./phone";
+
+const read = ({ text }) =>
+  parse(text, {
+    bom: true,
+    columns: true,
+    cast: true,
+    record_delimiter: "\r\n",
+  });
+
+test("a name like a formula stays text and a negative payout stays a number", async () => {
+  const phone = await atTable({ name: '=1+1, "Zoë" 夜' });
+  phone.deal("dealer", "10 6");
+  phone.deal("me", "8 8");
+  phone.run(splitHand(OPEN_ROUND));
+  phone.deal("me", "3 K 10");
+  phone.finish("loss", 12_500);
+  phone.deal("others", "A");
+  phone.finish("unresolved");
+  phone.deal("me", "2");
+
+  expect(await phone.run(exportCsv(phone.view().session))).toBe("done");
+  const [file] = phone.shared;
+  expect(file.text).toMatch(
+    /^\ufeffsession,shoe,round,stake,result,payout,dealerCards,myCards,otherCards,createdAt\r\n/,
+  );
+  const common = {
+    session: `'=1+1, "Zoë" 夜`,
+    shoe: 1,
+    createdAt: "2026-01-15T12:00:00.000Z",
+  };
+  expect(read(file)).toEqual([
+    {
+      ...common,
+      round: 1,
+      stake: 12.5,
+      result: "loss",
+      payout: -12.5,
+      dealerCards: "[10 6]",
+      myCards: "[8 3 K] [8 10]",
+      otherCards: "",
+    },
+    {
+      ...common,
+      round: 2,
+      stake: 10,
+      result: "unresolved",
+      payout: "",
+      dealerCards: "",
+      myCards: "",
+      otherCards: "[A]",
+    },
+  ]);
+  expect(phone.credits()).toBe(3);
+});
+
+test("the whole history comes oldest first under one header", async () => {
+  const phone = await atTable({ name: "First" });
+  phone.finish("surrender", 10);
+  phone.start({ name: "Empty" });
+  phone.start({ name: "Last" });
+  phone.finish("push");
+  await phone.run(exportCsv());
+  expect(read(phone.shared[0])).toMatchObject([
+    { session: "First", payout: -0.005 },
+    { session: "Last", payout: 0 },
+  ]);
+});
+
+test("exporting needs a credit or VIP", async () => {
+  const phone = await atTable();
+  for (let wins = 0; wins < 3; wins++) phone.finish("win");
+  expect(await phone.run(exportCsv())).toBe("needsPlan");
+  expect(phone.shared).toEqual([]);
+  await phone.run(buyPlan("monthly"));
+  expect(await phone.run(exportCsv())).toBe("done");
+});

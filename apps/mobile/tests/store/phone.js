@@ -1,0 +1,154 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { openDatabaseAsync } from "expo-sqlite";
+import { localAds } from "@/services/ads";
+import { localBilling } from "@/services/billing";
+import { draftChanged } from "@/state/draft/slice";
+import { makeStore } from "@/state/makeStore";
+import { isVip, selectPlan } from "@/state/plan/selectors";
+import { watchRewardedAd } from "@/state/plan/thunks";
+import { continueAsGuest, resumeProfile } from "@/state/profile/thunks";
+import { recordCard } from "@/state/records/cardThunks";
+import { saveResult } from "@/state/records/resultThunks";
+import { OPEN_ROUND, selectRoundView } from "@/state/records/roundView";
+import { startSession } from "@/state/records/sessionThunks";
+import { undo } from "@/state/records/steps";
+import { openVault } from "@/storage/openVault";
+import { preferences } from "@/storage/preferences";
+import { findEntitlement } from "@/storage/workingSet";
+import { makeDisk } from "./disk";
+
+jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
+
+export { NewerRecordsError, setRecordsAside } from "@/storage/openVault";
+
+export const HOUR = 60 * 60 * 1000;
+export const DAY = 24 * HOUR;
+export const STAKE = 10_000;
+// biome-ignore format: one list
+export const TABLES = ["accounts", "profiles", "entitlements", "ruleSets", "sessions", "shoes", "rounds", "cards", "undoActions"];
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ["nextTick"] }));
+afterEach(() => jest.clearAllTimers());
+
+export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
+
+export const byId = (records) =>
+  Object.fromEntries(
+    Object.entries(records).map(([table, list]) => [
+      table,
+      [...list].sort((a, b) => (a.id < b.id ? -1 : 1)),
+    ]),
+  );
+
+/** The real store and vault, with a clock, a disk and services that a test controls. Not yet launched. */
+export async function makePhone(bytes) {
+  jest.clearAllTimers();
+  await AsyncStorage.clear();
+  let ids = 0;
+  const files = { "records.db": await makeDisk(bytes) };
+  openDatabaseAsync.mockImplementation(async (name) => {
+    files[name] ??= await makeDisk();
+    return files[name].connect();
+  });
+  const now = () => phone.time;
+
+  const phone = {
+    disk: files["records.db"],
+    time: Date.UTC(2026, 0, 15, 12),
+    offline: false,
+    adBehaviour: null,
+    billingBehaviour: null,
+    shared: [],
+
+    async launch() {
+      const vault = await openVault();
+      phone.vault = vault;
+      phone.ads = localAds(async () => phone.adBehaviour);
+      phone.store = makeStore({
+        vault,
+        preferences,
+        ads: phone.ads,
+        billingFor: (profileId) =>
+          localBilling({
+            readStored: () =>
+              vault.read((select) => findEntitlement(select, profileId)),
+            behaviour: async () => phone.billingBehaviour,
+            now,
+          }),
+        identity: { isSetUp: false },
+        isOffline: async () => phone.offline,
+        shareCsv: async (name, text) => void phone.shared.push({ name, text }),
+        now,
+        newId: () => `${bytes ? "later" : "id"}-${++ids}`,
+      });
+      await phone.run(resumeProfile());
+    },
+    /** Kills the app with whatever it had not yet written, and launches it again. */
+    async crash() {
+      jest.clearAllTimers();
+      for (const file of Object.values(files)) file.close();
+      await phone.launch();
+    },
+    async restart() {
+      await phone.vault.flush();
+      await phone.crash();
+    },
+
+    run: (action) => phone.store.dispatch(action),
+    state: () => phone.store.getState(),
+    records: () => byId(phone.state().records),
+    view: (roundId = OPEN_ROUND) => selectRoundView(phone.state(), roundId),
+    hands: () => phone.view().hands.map(({ cards }) => cards.join(" ")),
+    plan: () => selectPlan(phone.state()),
+    credits: () => phone.plan().credits,
+    isVip: () => isVip(phone.plan(), phone.time),
+    steps: () => phone.state().records.undoActions.length,
+    onDisk: () =>
+      Object.fromEntries(
+        TABLES.map((table) => [
+          table,
+          phone.disk.rows(`SELECT * FROM ${table} ORDER BY id`),
+        ]),
+      ),
+    async stored() {
+      await phone.vault.flush();
+      return phone.onDisk();
+    },
+
+    start({ name = "Evening", ...rules } = {}) {
+      phone.run(draftChanged(rules));
+      phone.run(
+        startSession({ name, startBalance: 500_000, defaultStake: STAKE }),
+      );
+    },
+    deal(row, ranks) {
+      for (const rank of ranks.split(" ").filter(Boolean))
+        expect(phone.run(recordCard(OPEN_ROUND, row, rank))).toBeUndefined();
+    },
+    save: (roundId, result, stake = STAKE) =>
+      phone.run(saveResult(roundId, { result, stake })),
+    /** Returns the finished round's id. */
+    finish(result, stake) {
+      const { id } = phone.view().round;
+      expect(phone.save(id, result, stake)).toBeUndefined();
+      return id;
+    },
+    undo: (roundId = OPEN_ROUND) => phone.run(undo(roundId)),
+    async watchAd() {
+      const outcome = phone.run(watchRewardedAd());
+      await pass(3000);
+      return outcome;
+    },
+  };
+  return phone;
+}
+
+/** A guest at the table of a new session. */
+export async function atTable(settings) {
+  const phone = await makePhone();
+  await phone.launch();
+  await phone.run(continueAsGuest());
+  phone.start(settings);
+  await phone.vault.flush();
+  return phone;
+}
