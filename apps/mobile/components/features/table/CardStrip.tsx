@@ -54,6 +54,7 @@ export function CardStrip({ row, onCard }: { row: RowName; onCard: OnCard }) {
       <ScrollView
         ref={scroller}
         horizontal
+        contentContainerStyle={styles.cards}
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={() =>
           scroller.current?.scrollToEnd({ animated: false })
@@ -74,6 +75,11 @@ export function CardStrip({ row, onCard }: { row: RowName; onCard: OnCard }) {
 }
 
 const useStyles = themed((skin) => ({
+  // The cards keep their order in every language, but stay beside the row's heading.
+  cards: {
+    flexGrow: 1,
+    justifyContent: skin.rightToLeft ? "flex-end" : "flex-start",
+  },
   place: { minWidth: 38, padding: 3, borderRadius: RADIUS.card + 2 },
   newest: { backgroundColor: skin.tones.purple.ink },
   face: {

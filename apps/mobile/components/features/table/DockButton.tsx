@@ -45,5 +45,5 @@ export const dockStyles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: RADIUS.panel - 2,
   },
-  tight: { lineHeight: 18 },
+  tight: { lineHeight: 18, paddingHorizontal: 4 },
 });
