@@ -8,6 +8,7 @@ import {
   install,
   leaveTable,
   playRound,
+  restart,
   shown,
   sitThroughAnyAd,
   startSession,
@@ -132,4 +133,12 @@ test("11. an unresolved round stays out of the balance", async () => {
   await leaveTable();
   expect(shown("home-balance")).toHaveTextContent("500");
   expect(shown("home-unresolved")).toHaveTextContent("1 unresolved");
+});
+
+test("12. Spanish, once chosen, outlasts a restart", async () => {
+  expect(shown("home-new-session")).toHaveTextContent("New session");
+  await tap("home-settings", "open-language", "language-es");
+  await restart();
+  expect(shown("home-new-session")).toHaveTextContent("Nueva sesión");
+  expect(screen.getByText("Aún no hay sesiones")).toBeVisible();
 });

@@ -1,4 +1,3 @@
-import { screen } from "expo-router/testing-library";
 import { View } from "react-native";
 import { LESSONS } from "@/components/features/tutorial/script";
 import {
