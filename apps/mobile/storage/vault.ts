@@ -4,6 +4,7 @@ import type { Edit } from "./schema";
 import { readerOf, type Select, writerOf } from "./sql";
 
 const RETRY_MS = 2000;
+const AFTER_PAINT_MS = 60;
 
 /** The one queue in front of the database. */
 export type Vault = {
@@ -87,7 +88,10 @@ export function vaultOn(
     save(edits) {
       backlog.push(...edits);
       keepBacklog();
-      if (!retry) writeSoon();
+      if (retry) return;
+      // With a journal the edits are safe already, so the write can wait for the paint.
+      if (journal) setTimeout(writeSoon, AFTER_PAINT_MS);
+      else writeSoon();
     },
     flush,
     read,

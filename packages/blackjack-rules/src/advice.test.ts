@@ -1,6 +1,13 @@
 import { readFileSync } from "node:fs";
 import { gunzipSync } from "node:zlib";
-import { adviceFor, amongRules, FIRST_RULES } from "./index";
+import {
+  adviceFor,
+  amongRules,
+  FIRST_RULES,
+  RANKS,
+  RULE_KEYS,
+  settingsOf,
+} from "./index";
 
 const advise = (hands, upcard, rules = {}, current = 0) =>
   adviceFor(
@@ -82,4 +89,32 @@ test("names the rules that would change this very decision", () => {
   ]);
   expect(amongRules(alternatives, ["das"])).toEqual([]);
   expect(advise("10 3", "4").alternatives).toEqual([]);
+});
+
+test("a play with no deciding rule and no obstacle is the same under all rules", () => {
+  const tables = RULE_KEYS.reduce(
+    (sofar, key) =>
+      sofar.flatMap((rules) =>
+        settingsOf(key)
+          .slice(0, key === "bjPayout" ? 1 : 3)
+          .map(({ value }) => ({ ...rules, [key]: value })),
+      ),
+    [{}],
+  );
+  const ranks = RANKS.slice(0, 10);
+  const wrong = [];
+  for (const first of ranks)
+    for (const second of ranks)
+      for (const hands of [`${first} ${second}`, `${first} ${second}|${first}`])
+        for (const upcard of ["2", "5", "6", "9", "10", "A"]) {
+          const all = tables.map((rules) => advise(hands, upcard, rules));
+          const varies = all.some(({ play }) => play !== all[0].play);
+          if (
+            varies &&
+            all.some(({ obstacle, decidedBy }) => !obstacle && !decidedBy)
+          )
+            wrong.push(`${hands} v ${upcard}`);
+        }
+  expect(wrong).toEqual([]);
+  expect(advise("10 5", "A").decidedBy).toBe("h17");
 });

@@ -29,7 +29,12 @@ type Reading = { play: Play; row: ChartRow; obstacle: Obstacle | null };
 
 export type Advice =
   | { state: "needsUpcard" | "needsCard" | "blackjack" | "bust" }
-  | (Reading & { state: "play"; upcard: Pips; alternatives: Alternative[] });
+  | (Reading & {
+      state: "play";
+      upcard: Pips;
+      alternatives: Alternative[] /** Null when no rule bears on the play. */;
+      decidedBy: RuleKey | null;
+    });
 
 type Spot = { hand: Hand; handCount: number; splitAce: boolean; upcard: Pips };
 
@@ -79,6 +84,31 @@ function read(spot: Spot, rules: TableRules): Reading {
   };
 }
 
+/** Under these, every play that any rule can bring about is on the chart. */
+const WIDEST: TableRules = {
+  h17: true,
+  das: true,
+  doubleOn: "any",
+  surrender: true,
+  maxHands: 4,
+  rsa: true,
+  bjPayout: "3:2",
+};
+
+/** A rule that decides the play only together with another, as soft 17 and surrender do for 15 v A. */
+function jointlyDeciding(
+  spot: Spot,
+  rules: TableRules,
+  play: Play,
+): RuleKey | null {
+  if (read(spot, WIDEST).play === play) return null;
+  return (
+    RULE_KEYS.find(
+      (key) => read(spot, { ...WIDEST, [key]: rules[key] }).play === play,
+    ) ?? null
+  );
+}
+
 export function adviceFor(
   hands: readonly Hand[],
   current: number,
@@ -107,7 +137,15 @@ export function adviceFor(
     const { play } = read(spot, { ...rules, [setting.key]: setting.value });
     if (play !== reading.play) alternatives.push({ setting, play });
   }
-  return { state: "play", ...reading, upcard: spot.upcard, alternatives };
+  const decidedBy =
+    alternatives[0]?.setting.key ?? jointlyDeciding(spot, rules, reading.play);
+  return {
+    state: "play",
+    ...reading,
+    upcard: spot.upcard,
+    alternatives,
+    decidedBy,
+  };
 }
 
 export function amongRules(

@@ -61,7 +61,7 @@ function Buttons({ open }: Pick<Parts, "open">) {
       <DockButton
         testID="end-session"
         share={3.6}
-        label={t("table.endSession")}
+        label={t("table.end")}
         onPress={() => open({ kind: "end" })}
       />
     </>

@@ -58,15 +58,14 @@ export function reasonText(
   advice: PlayAdvice,
   rules: TableRules,
 ): string {
-  const { row, upcard, obstacle, alternatives } = advice;
+  const { row, upcard, obstacle, decidedBy } = advice;
   const spot = t(`advice.spot.${row.kind}`, {
     hand: handLabel(row),
     upcard: pipsLabel(upcard),
   });
   if (obstacle)
     return `${spot} ${t(`advice.obstacle.${obstacle}`, { range: rangeText(rules.doubleOn) })}`;
-  const deciding = alternatives[0]?.setting.key;
-  return `${spot} ${deciding ? decidingRule(t, deciding, rules) : t("advice.anyRules")}`;
+  return `${spot} ${decidedBy ? decidingRule(t, decidedBy, rules) : t("advice.anyRules")}`;
 }
 
 export function adviceWords(

@@ -20,7 +20,7 @@ export function useRouteLinks(): TableLinks {
           params: { id: selectActiveSession(store.getState())?.id },
         }),
       round: (id) => router.navigate({ pathname: "/round", params: { id } }),
-      endSession: () => store.dispatch(closeSession()),
+      end: () => store.dispatch(closeSession()),
     }),
     [store],
   );

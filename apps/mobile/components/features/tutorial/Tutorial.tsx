@@ -20,7 +20,7 @@ const LINKS: TableLinks = {
   paywall: stay,
   rounds: stay,
   round: stay,
-  endSession: stay,
+  end: stay,
 };
 
 /** The real Table on a store of its own, with one control live at a time. */

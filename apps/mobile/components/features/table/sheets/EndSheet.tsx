@@ -31,7 +31,7 @@ export function EndSheet({
           <Button
             testID="confirm"
             look="main"
-            label={t(dealt ? "end.unresolvedAndEnd" : "table.endSession")}
+            label={t(dealt ? "end.unresolvedAndEnd" : "table.end")}
             onPress={onEnd}
           />
         </>

@@ -16,7 +16,7 @@ export type TableLinks = {
   paywall(): void;
   rounds(): void;
   round(roundId: string): void;
-  endSession(): void;
+  end(): void;
 };
 
 export type OpenSheet =
@@ -42,7 +42,7 @@ export function TableSheet({
     case "result":
       return (
         <ResultSheet
-          onSaved={sheet.thenEnd ? links.endSession : close}
+          onSaved={sheet.thenEnd ? links.end : close}
           onPaywall={links.paywall}
           onClose={close}
         />
@@ -66,7 +66,7 @@ export function TableSheet({
       return (
         <EndSheet
           onFinishFirst={() => open({ kind: "result", thenEnd: true })}
-          onEnd={links.endSession}
+          onEnd={links.end}
           onClose={close}
         />
       );
