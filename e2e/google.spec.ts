@@ -69,9 +69,6 @@ test("signs in, and keeps the subject and email but no token", async ({
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   expect(issuerRequests).toEqual([]);
 
-  const redirect = context.waitForEvent("response", (response) =>
-    Boolean(response.headers().location?.includes("#id_token=")),
-  );
   await answer(await openPopup(page), "Allow");
   await expect(control(page, "home-credits")).toContainText("3");
   await control(page, "home-settings").click();
@@ -80,7 +77,8 @@ test("signs in, and keeps the subject and email but no token", async ({
   await page.goto(site.url);
   await expect(control(page, "home-credits")).toBeVisible();
 
-  const location = (await redirect).headers().location ?? "";
+  const location =
+    site.redirects.findLast((url) => url.includes("#id_token=")) ?? "";
   const tokenParts = location.match(/id_token=([^&]+)/)?.[1]?.split(".") ?? [];
   const stored = await storedText(page);
   expect(tokenParts).toHaveLength(3);

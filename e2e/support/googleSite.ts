@@ -13,7 +13,12 @@ const CLIENT_ID = "web-client";
 // The issuer is built into the bundle, so a fixed port lets Metro reuse its cache.
 const OPENID_PORT = Number(process.env.OPENID_PORT || 4180);
 
-export type GoogleSite = { url: string; issuer: string; stop(): void };
+export type GoogleSite = {
+  url: string;
+  issuer: string;
+  redirects: string[];
+  stop(): void;
+};
 
 export async function startGoogleSite(): Promise<GoogleSite> {
   const folder = mkdtempSync(join(tmpdir(), "blackjack-google-"));
@@ -30,6 +35,12 @@ export async function startGoogleSite(): Promise<GoogleSite> {
     },
     OPENID_PORT,
   );
+  const redirects: string[] = [];
+  server.on("request", (_request, response) =>
+    response.once("finish", () =>
+      redirects.push(String(response.getHeader("location"))),
+    ),
+  );
   await promisify(execFile)(process.execPath, ["scripts/buildWeb.mjs"], {
     cwd: join(__dirname, "../.."),
     env: {
@@ -43,6 +54,7 @@ export async function startGoogleSite(): Promise<GoogleSite> {
   return {
     url,
     issuer,
+    redirects,
     stop() {
       app.close().closeAllConnections();
       server.close().closeAllConnections();
