@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { memo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Direction } from "@/components/ui/Direction";
@@ -12,7 +12,7 @@ import { useRound } from "./roundContext";
 
 export type OnCard = (card: CardEntry) => void;
 
-function CardChip({
+const CardChip = memo(function CardChip({
   card,
   newest,
   onCard,
@@ -39,15 +39,28 @@ function CardChip({
       </Txt>
     </Touch>
   );
-}
+});
 
-/** A row's cards, in order. A long row scrolls sideways and keeps its newest card in view. */
-export function CardStrip({ row, onCard }: { row: RowName; onCard: OnCard }) {
+function Cards({ row, onCard }: { row: RowName; onCard: OnCard }) {
   const styles = useStyles();
   const cards = useRound(({ rows }) => rows[row]);
   const newestId = useRound(({ cards: all }) =>
     all.at(-1)?.row === row ? all.at(-1)?.id : undefined,
   );
+  if (cards.length === 0) return <View style={styles.slot} />;
+  return cards.map((card) => (
+    <CardChip
+      key={card.id}
+      card={card}
+      newest={card.id === newestId}
+      onCard={onCard}
+    />
+  ));
+}
+
+/** A row's cards, in order. A long row scrolls sideways and keeps its newest card in view. */
+export function CardStrip({ row, onCard }: { row: RowName; onCard: OnCard }) {
+  const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   return (
     <Direction dir="ltr" style={layout.fill}>
@@ -60,15 +73,7 @@ export function CardStrip({ row, onCard }: { row: RowName; onCard: OnCard }) {
           scroller.current?.scrollToEnd({ animated: false })
         }
       >
-        {cards.length === 0 && <View style={styles.slot} />}
-        {cards.map((card) => (
-          <CardChip
-            key={card.id}
-            card={card}
-            newest={card.id === newestId}
-            onCard={onCard}
-          />
-        ))}
+        <Cards row={row} onCard={onCard} />
       </ScrollView>
     </Direction>
   );
