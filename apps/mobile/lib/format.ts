@@ -1,4 +1,5 @@
 import { MONEY_UNIT, type Money } from "@blackjack/rules";
+import { leftToRight } from "./isolate";
 
 export type Formats = ReturnType<typeof formatsFor>;
 
@@ -33,7 +34,7 @@ export function formatsFor(locale: string, rightToLeft: boolean) {
   function signed(amount: Money, plus: string) {
     const sign = amount < 0 ? "−" : amount > 0 ? plus : "";
     const text = sign + spaced(grouped().format(Math.abs(amount) / MONEY_UNIT));
-    return rightToLeft ? `\u2066${text}\u2069` : text;
+    return rightToLeft ? leftToRight(text) : text;
   }
 
   return {

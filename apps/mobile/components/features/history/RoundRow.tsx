@@ -7,12 +7,13 @@ import { Tag } from "@/components/ui/Tag";
 import { Touch } from "@/components/ui/Touch";
 import { Txt } from "@/components/ui/Txt";
 import { useFormats } from "@/i18n/LanguageProvider";
+import { leftToRight } from "@/lib/isolate";
 import type { RoundLine } from "@/storage/history";
 import { SPACE, TARGET } from "@/theme/tokens";
 import { RESULT_TONES } from "../common/tones";
 
 const ranksText = (ranks: string) =>
-  `\u2066${ranks.replaceAll("|", " / ") || "–"}\u2069`;
+  leftToRight(ranks.replaceAll("|", " / ") || "–");
 
 export function RoundRow({ round }: { round: RoundLine }) {
   const { t } = useTranslation();

@@ -13,6 +13,7 @@ import { Line, layout, Panel } from "@/components/ui/Panel";
 import { Segments } from "@/components/ui/Segments";
 import { Tag } from "@/components/ui/Tag";
 import { Txt } from "@/components/ui/Txt";
+import { leftToRight } from "@/lib/isolate";
 import type { ChosenRules } from "@/state/draft/selectors";
 import { unconfirmedIn } from "@/state/records/selectors";
 import { TARGET } from "@/theme/tokens";
@@ -28,7 +29,7 @@ function valueLabel(t: TFunction, { value }: RuleSetting): string {
   if (typeof value === "boolean") return t(value ? "rules.yes" : "rules.no");
   return value === "any"
     ? t("rules.anyTwo")
-    : `\u2066${String(value).replace("-", "–")}\u2069`;
+    : leftToRight(String(value).replace("-", "–"));
 }
 
 export function progressText(t: TFunction, rules: ChosenRules): string {
