@@ -1,4 +1,8 @@
-import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from "expo-sqlite";
 import { journalFor } from "./journal";
 import { MIGRATIONS } from "./migrations";
 import { preferences } from "./preferences";
@@ -41,8 +45,20 @@ export async function openVault(): Promise<Vault> {
   return vaultOn(db, progress?.editsWritten, journalFor(file));
 }
 
-/** Leaves an unreadable file where it is, and has the next launch begin a new one. */
+/**
+ * Leaves an unreadable file where it is, and has the next launch use a new one.
+ * Throws when no new one can be written: the old file may then be sound and the device full.
+ */
 export async function setRecordsAside(now: number) {
+  const file = `records-${now}.db`;
+  const db = await openDatabaseAsync(file);
+  try {
+    await migrate(db, false);
+  } catch (error) {
+    await db.closeAsync();
+    await deleteDatabaseAsync(file);
+    throw error;
+  }
   await preferences.remove("profileId");
-  await preferences.set("recordsFile", `records-${now}.db`);
+  await preferences.set("recordsFile", file);
 }

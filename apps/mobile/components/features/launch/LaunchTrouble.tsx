@@ -19,6 +19,12 @@ export function LaunchTrouble({
 }) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
+
+  function setAside() {
+    setAsking(false);
+    setRecordsAside(Date.now()).then(onRetry, onRetry);
+  }
+
   const choices = asking ? (
     <>
       <Note text={t("storage.setAsideBody")} />
@@ -26,7 +32,7 @@ export function LaunchTrouble({
         testID="confirm"
         look="danger"
         label={t("storage.setAside")}
-        onPress={() => setRecordsAside(Date.now()).finally(onRetry)}
+        onPress={setAside}
       />
       <Button label={t("common.cancel")} onPress={() => setAsking(false)} />
     </>
