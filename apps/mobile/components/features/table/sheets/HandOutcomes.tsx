@@ -9,7 +9,9 @@ import { StyleSheet, View } from "react-native";
 import { Line, layout } from "@/components/ui/Panel";
 import { Segments } from "@/components/ui/Segments";
 import { Label, Txt } from "@/components/ui/Txt";
+import { leftToRight } from "@/lib/isolate";
 import { totalText } from "../totalText";
+import { cardsText } from "./cardsText";
 
 export function HandSummary({
   name,
@@ -26,7 +28,7 @@ export function HandSummary({
           {totalText(cards)}
         </Txt>
         <Txt variant="small" ink="muted" figure style={styles.inline}>
-          {cards.length > 0 && `  \u2066${cards.join(" ")}\u2069`}
+          {cards.length > 0 && `   ${cardsText(cards)}`}
         </Txt>
       </Txt>
     </View>
@@ -54,7 +56,10 @@ export function HandOutcomes({
     }));
     return (
       <Line key={name}>
-        <HandSummary name={doubled ? `${name} ×2` : name} cards={cards} />
+        <HandSummary
+          name={doubled ? `${name} ${leftToRight("×2")}` : name}
+          cards={cards}
+        />
         <View style={styles.choice}>
           <Segments<HandOutcome | null>
             label={name}
@@ -70,5 +75,5 @@ export function HandOutcomes({
 
 const styles = StyleSheet.create({
   inline: { top: 0 },
-  choice: { width: "64%" },
+  choice: { minWidth: "64%", maxWidth: "78%" },
 });

@@ -65,6 +65,9 @@ export function ShoeSheet({
       <Txt ink="muted">
         {t(incomplete ? "shoe.whyIncomplete" : "shoe.complete")}
       </Txt>
+      {gaps.length > 1 && (
+        <Label>{t("common.rounds", { count: gaps.length })}</Label>
+      )}
       {gaps.map(({ round, reason }) => (
         <Tile
           key={round.id}
