@@ -1,13 +1,27 @@
 import { canRecordSplit, handToPlay } from "@blackjack/rules";
+import type { CardEntry } from "@/storage/schema";
 import type { State, Thunk } from "../makeStore";
 import { set } from "./edits";
-import { handsOf, type RoundView, selectRoundView } from "./roundView";
+import { handsOf, type RoundView, ranksOf, selectRoundView } from "./roundView";
 import { recordsEdited } from "./slice";
 import { takeStep } from "./steps";
 
 export function canSplit({ hands, round }: RoundView): boolean {
   const hand = hands[round.currentHand];
   return !!hand && canRecordSplit(hand, hands.length);
+}
+
+/** Whether the card is one of a pair that opens the current hand, with more cards entered since. */
+export function canSplitLate(
+  { rows, hands }: RoundView,
+  card: CardEntry,
+): boolean {
+  const pair = rows.me.slice(0, 2);
+  return (
+    rows.me.length > 2 &&
+    pair.some(({ id }) => id === card.id) &&
+    canRecordSplit({ cards: ranksOf(pair), doubled: false }, hands.length)
+  );
 }
 
 export function canUnsplit({ hands, rows }: RoundView): boolean {
@@ -53,15 +67,15 @@ export const selectHand =
       dispatch(recordsEdited([set("rounds", round.id, { currentHand })]));
   };
 
-export const splitHand =
-  (roundId: string): Thunk =>
+/** The current hand's second card starts the next tab. Later cards stay, and a Double with them. */
+const splitOffSecond =
+  (view: RoundView): Thunk =>
   (dispatch, getState) => {
-    const view = selectRoundView(getState(), roundId);
-    const second = view.rows.me[1];
-    if (!second || !canSplit(view)) return;
+    const [, second, third] = view.rows.me;
+    if (!second) return;
     const { id, currentHand } = view.round;
     const doubled = view.round.doubled.flatMap((mark, index) =>
-      index === currentHand ? [false, false] : mark,
+      index === currentHand ? [mark && !!third, false] : mark,
     );
     dispatch(
       takeStep("split", view, [
@@ -70,6 +84,21 @@ export const splitHand =
         set("rounds", id, { doubled, currentHand }),
       ]),
     );
+  };
+
+export const splitHand =
+  (roundId: string): Thunk =>
+  (dispatch, getState) => {
+    const view = selectRoundView(getState(), roundId);
+    if (canSplit(view)) dispatch(splitOffSecond(view));
+  };
+
+/** Mends a split that was played but not tapped. */
+export const splitLate =
+  (card: CardEntry): Thunk =>
+  (dispatch, getState) => {
+    const view = selectRoundView(getState(), card.roundId);
+    if (canSplitLate(view, card)) dispatch(splitOffSecond(view));
   };
 
 /** Removes the current tab once it is empty, which mends a split that never happened. */

@@ -1,13 +1,20 @@
 import { type Money, payoutOf, type Result } from "@blackjack/rules";
-import type { Edit } from "@/storage/schema";
+import type { CardEntry, Edit } from "@/storage/schema";
 import { creditEdits } from "../plan/credits";
 import { put, set } from "./edits";
 import { freshRound } from "./fresh";
+import { dealEdits, dealFrom } from "./nextDeal";
 import { type RoundView, selectRoundView } from "./roundView";
 import { nextShoe } from "./shoeThunks";
 import { type Attempt, takeStep } from "./steps";
 
-export type Settlement = { result: Result; stake: Money; claimed?: Result };
+export type Settlement = {
+  result: Result;
+  stake: Money;
+  claimed?: Result;
+  /** The first of the open round's cards that belong to the next one. */
+  nextDeal?: CardEntry;
+};
 
 /** A finished round keeps the blackjack payout that it had. */
 export const bjPayoutOf = ({ round, rules }: RoundView) =>
@@ -49,7 +56,7 @@ export const saveResult =
   (dispatch, getState, edges) => {
     const view = selectRoundView(getState(), roundId);
     const { round, session, shoe } = view;
-    const { result, stake, claimed } = settlement;
+    const { result, stake, claimed, nextDeal } = settlement;
     const sameClaim = !claimed || claimed === round.claimed;
     if (result === round.result && stake === round.stake && sameClaim) return;
     const planEdits = creditEdits(getState(), round, result, edges.now());
@@ -61,9 +68,11 @@ export const saveResult =
     const shuffle = round.shuffleAfter
       ? nextShoe(edges, view)
       : { next: shoe, edits: [] };
+    const next = freshRound(edges, session, shuffle.next, round.number + 1);
     edits.push(
       ...shuffle.edits,
-      put("rounds", freshRound(edges, session, shuffle.next, round.number + 1)),
+      put("rounds", next),
+      ...dealEdits(dealFrom(view, nextDeal), next.id),
     );
     return dispatch(takeStep("finishRound", view, edits, { planEdits }));
   };

@@ -4,8 +4,10 @@ import { changeRank, deleteCard, recordCard } from "@/state/records/cardThunks";
 import {
   selectHand,
   splitHand,
+  splitLate,
   toggleDouble,
 } from "@/state/records/handThunks";
+import { canStartDealAt, moveDeal } from "@/state/records/nextDeal";
 import { saveResult } from "@/state/records/resultThunks";
 import { OPEN_ROUND } from "@/state/records/roundView";
 import { changeRules } from "@/state/records/sessionThunks";
@@ -106,6 +108,26 @@ describe("splits", () => {
     expect(phone.hands()).toEqual(["8", "9"]);
   });
 
+  test("a late split leaves the later cards and their Double on the first hand", () => {
+    phone.deal("me", "8 8 3 K");
+    phone.run(toggleDouble(OPEN_ROUND));
+    const before = phone.records();
+    split();
+    phone.run(splitLate(phone.view().rows.me[2]));
+    expect(phone.records()).toEqual(before);
+    phone.run(splitLate(phone.view().rows.me[1]));
+    expect(phone.hands()).toEqual(["8 3 K", "8"]);
+    expect(phone.view().round.doubled).toEqual([true, false]);
+    phone.undo();
+    expect(phone.records()).toEqual(before);
+  });
+
+  test("a hand that didn't begin as a pair can't be split late", () => {
+    phone.deal("me", "8 3 8");
+    phone.run(splitLate(phone.view().rows.me[0]));
+    expect(phone.hands()).toEqual(["8 3 8"]);
+  });
+
   test("the reference round wins 30 for one credit, with no tap on a tab", () => {
     phone.deal("dealer", "6");
     phone.deal("me", "8 8");
@@ -124,6 +146,54 @@ describe("splits", () => {
     expect(phone.view().round.stake).toBe(STAKE);
     expect(phone.view().seen).toHaveLength(13);
     expect(phone.credits()).toBe(2);
+  });
+});
+
+describe("a deal entered in the round before it", () => {
+  beforeEach(() => {
+    phone.deal("dealer", "10 8");
+    phone.deal("me", "10 9 5");
+    phone.deal("dealer", "6");
+  });
+
+  test("moves ahead of the next round's cards, once, and Undo brings it back", async () => {
+    const id = phone.finish("loss");
+    phone.deal("dealer", "K");
+    phone.deal("me", "7");
+    const before = await phone.stored();
+    const move = moveDeal(phone.view(id).rows.me[2]);
+    phone.run(move);
+    phone.run(move);
+    await phone.restart();
+    expect(phone.view().cards.map(({ rank }) => rank)).toEqual([
+      "5",
+      "6",
+      "K",
+      "7",
+    ]);
+    phone.undo();
+    expect(await phone.stored()).toEqual(before);
+  });
+
+  test("goes into the new shoe when the shuffle came after that round", () => {
+    phone.run(shuffleAfterRound(true));
+    const nextDeal = phone.view().rows.me[2];
+    phone.run(
+      saveResult(OPEN_ROUND, { result: "loss", stake: STAKE, nextDeal }),
+    );
+    expect(phone.view()).toMatchObject({
+      shoe: { index: 2 },
+      seen: ["5", "6"],
+    });
+  });
+
+  test("can't be moved out of a closed shoe's last round", () => {
+    const first = phone.view().rows.me[2];
+    phone.run(shuffleAfterRound(true));
+    const id = phone.finish("loss");
+    expect(canStartDealAt(phone.view(id), first)).toBe(false);
+    phone.run(moveDeal(first));
+    expect(phone.view().seen).toEqual([]);
   });
 });
 

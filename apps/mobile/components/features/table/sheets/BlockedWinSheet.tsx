@@ -1,4 +1,3 @@
-import type { Money, Result } from "@blackjack/rules";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
@@ -9,9 +8,9 @@ import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { selectPlan } from "@/state/plan/selectors";
 import { watchRewardedAd } from "@/state/plan/thunks";
 import { useVip } from "@/state/plan/useVip";
-import { saveResult } from "@/state/records/resultThunks";
+import { type Settlement, saveResult } from "@/state/records/resultThunks";
 
-export type BlockedWin = { roundId: string; stake: Money; result: Result };
+export type BlockedWin = Settlement & { roundId: string };
 
 const PROBLEMS = {
   skipped: "blocked.skipped",
@@ -47,13 +46,8 @@ export function BlockedWinSheet({
   }
 
   function saveUnresolved() {
-    dispatch(
-      saveResult(win.roundId, {
-        result: "unresolved",
-        stake: win.stake,
-        claimed: win.result,
-      }),
-    );
+    const { roundId, result: claimed, ...rest } = win;
+    dispatch(saveResult(roundId, { ...rest, result: "unresolved", claimed }));
     onSaved();
   }
 

@@ -5,12 +5,14 @@ import { Direction } from "@/components/ui/Direction";
 import { Sheet } from "@/components/ui/Sheet";
 import { Touch } from "@/components/ui/Touch";
 import { Label, Txt } from "@/components/ui/Txt";
+import { useAppDispatch } from "@/state/hooks";
 import {
   changeRank,
   type Destination,
   deleteCard,
   moveCard,
 } from "@/state/records/cardThunks";
+import { canSplitLate, splitLate } from "@/state/records/handThunks";
 import type { Attempt } from "@/state/records/steps";
 import { type CardEntry, ROWS } from "@/storage/schema";
 import { SPACE } from "@/theme/tokens";
@@ -18,6 +20,7 @@ import { themed } from "@/theme/useSkin";
 import { useKeyStyles } from "../Keypad";
 import { KEY_LINES } from "../keyLines";
 import { useAttempt, useRound } from "../roundContext";
+import { NextDealTile } from "./NextDealTile";
 
 type Move = { to: Destination; label: string; testID: string };
 
@@ -55,30 +58,49 @@ function useMoves(card: CardEntry): Move[] {
 
 export function CardSheet({
   card,
+  onFinishBefore,
   onClose,
 }: {
   card: CardEntry;
+  onFinishBefore: () => void;
   onClose: () => void;
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const keys = useKeyStyles();
+  const dispatch = useAppDispatch();
   const attempt = useAttempt();
+  const splittable = useRound((view) => canSplitLate(view, card));
   const moves = useMoves(card);
   const apply = (change: Attempt) => attempt(change) && onClose();
+
+  function split() {
+    dispatch(splitLate(card));
+    onClose();
+  }
 
   return (
     <Sheet
       title={t("card.title", { row: t(`row.${card.row}`), rank: card.rank })}
       onClose={onClose}
       footer={
-        <Button
-          testID="edit-delete"
-          look="danger"
-          icon="trash-2"
-          label={t("card.delete")}
-          onPress={() => apply(deleteCard(card))}
-        />
+        <>
+          {splittable && (
+            <Button
+              testID="edit-split"
+              icon="columns"
+              label={t("table.split")}
+              onPress={split}
+            />
+          )}
+          <Button
+            testID="edit-delete"
+            look="danger"
+            icon="trash-2"
+            label={t("card.delete")}
+            onPress={() => apply(deleteCard(card))}
+          />
+        </>
       }
     >
       <Label>{t("card.changeTo")}</Label>
@@ -129,6 +151,11 @@ export function CardSheet({
           />
         ))}
       </View>
+      <NextDealTile
+        card={card}
+        onFinishBefore={onFinishBefore}
+        onMoved={onClose}
+      />
     </Sheet>
   );
 }

@@ -13,6 +13,7 @@ import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { selectPlan } from "@/state/plan/selectors";
 import { useVip } from "@/state/plan/useVip";
 import { saveResult } from "@/state/records/resultThunks";
+import type { CardEntry } from "@/storage/schema";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { RESULT_TONES } from "../../common/tones";
 import { useProblemText } from "../../common/useProblemText";
@@ -61,10 +62,12 @@ function ResultButton({
 }
 
 export function ResultSheet({
+  nextDeal,
   onSaved,
   onPaywall,
   onClose,
 }: {
+  nextDeal?: CardEntry;
   onSaved: () => void;
   onPaywall: () => void;
   onClose: () => void;
@@ -75,7 +78,7 @@ export function ResultSheet({
   const problemText = useProblemText();
   const vip = useVip();
   const credits = useAppSelector((state) => selectPlan(state).credits);
-  const form = useSettling();
+  const form = useSettling(nextDeal);
   const [blocked, setBlocked] = useState<BlockedWin | null>(null);
   const [submitted, setSubmitted] = useState(false);
   const { round, hands } = form;
@@ -93,9 +96,10 @@ export function ResultSheet({
 
   function save(result: Result) {
     if (stake === undefined) return setSubmitted(true);
+    const settlement = { result, stake, nextDeal };
     // The round is named by its id, so a second tap can't finish the next one.
-    if (dispatch(saveResult(round.id, { result, stake })))
-      setBlocked({ roundId: round.id, stake, result });
+    if (dispatch(saveResult(round.id, settlement)))
+      setBlocked({ ...settlement, roundId: round.id });
     else onSaved();
   }
 
@@ -143,6 +147,11 @@ export function ResultSheet({
         </>
       }
     >
+      {round.claimed && (
+        <Txt testID="claimed" variant="small" ink="gold">
+          {t("finish.claimed", { result: t(`result.${round.claimed}`) })}
+        </Txt>
+      )}
       <Line>
         <HandSummary name={t("row.dealer")} cards={form.dealer} />
         {simple && (

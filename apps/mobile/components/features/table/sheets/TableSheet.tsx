@@ -1,12 +1,10 @@
-import { useTranslation } from "react-i18next";
-import { Sheet } from "@/components/ui/Sheet";
-import { Txt } from "@/components/ui/Txt";
 import type { CardEntry } from "@/storage/schema";
 import { type BlockedWin, BlockedWinSheet } from "./BlockedWinSheet";
 import { CardSheet } from "./CardSheet";
 import { ChartSheet } from "./ChartSheet";
 import { EndSheet } from "./EndSheet";
 import { NewShoeSheet } from "./NewShoeSheet";
+import { NotSavedSheet } from "./NotSavedSheet";
 import { ResultSheet } from "./ResultSheet";
 import { ShoeSheet } from "./ShoeSheet";
 
@@ -21,7 +19,7 @@ export type TableLinks = {
 
 export type OpenSheet =
   | { kind: "card"; card: CardEntry }
-  | { kind: "result"; thenEnd?: boolean }
+  | { kind: "result"; thenEnd?: boolean; nextDeal?: CardEntry }
   | { kind: "blocked"; win: BlockedWin }
   | { kind: "chart" | "shoe" | "newShoe" | "end" | "notSaved" };
 
@@ -34,14 +32,20 @@ export function TableSheet({
   open: (sheet: OpenSheet | null) => void;
   links: TableLinks;
 }) {
-  const { t } = useTranslation();
   const close = () => open(null);
   switch (sheet.kind) {
     case "card":
-      return <CardSheet card={sheet.card} onClose={close} />;
+      return (
+        <CardSheet
+          card={sheet.card}
+          onFinishBefore={() => open({ kind: "result", nextDeal: sheet.card })}
+          onClose={close}
+        />
+      );
     case "result":
       return (
         <ResultSheet
+          nextDeal={sheet.nextDeal}
           onSaved={sheet.thenEnd ? links.end : close}
           onPaywall={links.paywall}
           onClose={close}
@@ -71,10 +75,6 @@ export function TableSheet({
         />
       );
     case "notSaved":
-      return (
-        <Sheet title={t("storage.notSaved")} onClose={close}>
-          <Txt>{t("storage.notSavedBody")}</Txt>
-        </Sheet>
-      );
+      return <NotSavedSheet onClose={close} />;
   }
 }

@@ -2,12 +2,16 @@ import { type HandOutcome, netOf, outcomesOf } from "@blackjack/rules";
 import { useState } from "react";
 import { useFormats } from "@/i18n/LanguageProvider";
 import { parseStake } from "@/lib/amount";
+import { useAppSelector } from "@/state/hooks";
+import { dealFrom } from "@/state/records/nextDeal";
 import { bjPayoutOf } from "@/state/records/resultThunks";
-import { ranksOf } from "@/state/records/roundView";
+import { handsOf, ranksOf } from "@/state/records/roundView";
+import { selectStakeStands } from "@/state/records/savedStake";
+import type { CardEntry } from "@/storage/schema";
 import { useRound } from "../roundContext";
 
 /** The result sheet's form: the cards' suggestion, with the player's changes laid over it. */
-export function useSettling() {
+export function useSettling(nextDeal: CardEntry | undefined) {
   const formats = useFormats();
   const view = useRound((whole) => whole);
   const [changed, setChanged] = useState<Record<number, HandOutcome> | null>(
@@ -15,19 +19,20 @@ export function useSettling() {
   );
   const [typed, setTyped] = useState<string | null>(null);
 
-  const { round, hands, session, rules } = view;
-  const dealer = ranksOf(view.rows.dealer);
+  const { round, session, rules } = view;
+  const handedOn = dealFrom(view, nextDeal);
+  const cards = view.cards.filter((card) => !handedOn.includes(card));
+  const hands = handsOf(cards, round.doubled);
+  const dealer = ranksOf(cards.filter(({ row }) => row === "dealer"));
   const outcomes = outcomesOf(hands, dealer, rules).map(
     (outcome, index) => changed?.[index] ?? outcome,
   );
   const net = netOf(hands, outcomes);
-  // An unresolved round whose stake was never overridden is netted like an open one.
-  const overridden = round.stake !== session.defaultStake;
-  const keepsStake = !changed && (round.payout !== null || overridden);
+  const stands = useAppSelector((state) => selectStakeStands(state, round.id));
   const stakeText =
     typed ??
     formats.editable(
-      keepsStake ? round.stake : session.defaultStake * net.stakes,
+      stands && !changed ? round.stake : session.defaultStake * net.stakes,
     );
 
   return {

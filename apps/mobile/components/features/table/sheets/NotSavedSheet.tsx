@@ -1,0 +1,21 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Sheet } from "@/components/ui/Sheet";
+import { Txt } from "@/components/ui/Txt";
+import { useAppSelector } from "@/state/hooks";
+
+/** Closes by itself once everything is saved. */
+export function NotSavedSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const savingFails = useAppSelector((state) => state.status.savingFails);
+
+  useEffect(() => {
+    if (!savingFails) onClose();
+  }, [savingFails, onClose]);
+
+  return (
+    <Sheet title={t("storage.notSaved")} onClose={onClose}>
+      <Txt>{t("storage.notSavedBody")}</Txt>
+    </Sheet>
+  );
+}
