@@ -1,5 +1,5 @@
-import { FIRST_RULES, MONEY_UNIT, RULE_KEYS } from "@blackjack/rules";
-import type { Confirmations } from "@/storage/schema";
+import { FIRST_RULES, MONEY_UNIT } from "@blackjack/rules";
+import { everyRuleMarked } from "./draft/confirmations";
 import { draftChanged } from "./draft/slice";
 import type { Edges } from "./edges";
 import { makeStore, type Store } from "./makeStore";
@@ -36,15 +36,14 @@ export function makeSandbox(): Store {
     newId: () => String(++ids),
   };
   const store = makeStore(edges);
-  const confirmed = Object.fromEntries(
-    [...RULE_KEYS, "decks"].map((key) => [key, true]),
-  ) as Confirmations;
   store.dispatch(
     recordsEdited(
       newProfileEdits(edges, { kind: "guest", externalId: null, email: null }),
     ),
   );
-  store.dispatch(draftChanged({ ...FIRST_RULES, confirmed }));
+  store.dispatch(
+    draftChanged({ ...FIRST_RULES, confirmed: everyRuleMarked(true) }),
+  );
   store.dispatch(
     startSession({
       name: "",
