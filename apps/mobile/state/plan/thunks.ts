@@ -58,6 +58,22 @@ export const buyPlan = (plan: PlanId) =>
 
 export const restorePlan = () => askBilling((billing) => billing.restore());
 
+const sameSubscription = (a: Subscription, b: Subscription) =>
+  a.vip === b.vip && a.plan === b.plan && a.expiresAt === b.expiresAt;
+
+/** Learns of renewals and refunds. Nothing waits for it, and without an answer the stored plan stands. */
+export const refreshPlan =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, { billingFor, isOffline }) => {
+    const [asked] = getState().records.entitlements;
+    if (!asked || (await isOffline())) return;
+    const answer = await billingFor(asked.profileId).getEntitlement();
+    const [plan] = getState().records.entitlements;
+    // A purchase or a sign-out in the meantime makes the answer stale.
+    if (plan?.id !== asked.id || !sameSubscription(plan, asked)) return;
+    if (!sameSubscription(plan, answer)) dispatch(changePlan(plan, answer));
+  };
+
 export const watchRewardedAd = () =>
   oneAtATime<AdOutcome | "offline">(
     async (dispatch, getState, { ads, isOffline }) => {

@@ -2,11 +2,12 @@ import { FULL_CREDITS } from "@blackjack/rules";
 import { hashPassword, passwordMatches } from "@/auth/passwords";
 import { canHash } from "@/auth/pbkdf2";
 import type { IdentityProblem } from "@/services/identity";
-import type { Edit, Profile } from "@/storage/schema";
+import type { Edit, Profile, Records } from "@/storage/schema";
 import { findAccount, findProfile, readProfile } from "@/storage/workingSet";
 import type { Edges } from "../edges";
 import type { Thunk } from "../makeStore";
 import { oneAtATime } from "../oneAtATime";
+import { refreshPlan } from "../plan/thunks";
 import { drop, put, set } from "../records/edits";
 import { profileOpened, recordsEdited } from "../records/slice";
 import { selectProfile } from "./selectors";
@@ -42,6 +43,13 @@ export function newProfileEdits(
   ];
 }
 
+const openProfile =
+  (records: Partial<Records> | null): Thunk =>
+  (dispatch) => {
+    dispatch(profileOpened(records));
+    dispatch(refreshPlan()).catch(() => {});
+  };
+
 /** Reads the profile that was signed in when the app last ran. */
 export const resumeProfile =
   (): Thunk<Promise<void>> =>
@@ -49,7 +57,7 @@ export const resumeProfile =
     const id = await preferences.get("profileId");
     if (id)
       dispatch(
-        profileOpened(await vault.read((select) => readProfile(select, id))),
+        openProfile(await vault.read((select) => readProfile(select, id))),
       );
   };
 
@@ -68,7 +76,7 @@ const enter =
     );
     const records = await edges.vault.read((select) => readProfile(select, id));
     await edges.preferences.set("profileId", id);
-    dispatch(profileOpened(records));
+    dispatch(openProfile(records));
   };
 
 const signingIn = (task: Thunk<Promise<SignInProblem | undefined>>) =>

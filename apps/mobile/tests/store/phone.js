@@ -58,6 +58,8 @@ export async function makePhone(bytes) {
     offline: false,
     adBehaviour: null,
     billingBehaviour: null,
+    /** Methods that replace the local billing service's own. */
+    billing: {},
     shared: [],
 
     async launch() {
@@ -68,13 +70,15 @@ export async function makePhone(bytes) {
         vault,
         preferences,
         ads: phone.ads,
-        billingFor: (profileId) =>
-          localBilling({
+        billingFor: (profileId) => ({
+          ...localBilling({
             readStored: () =>
               vault.read((select) => findEntitlement(select, profileId)),
             behaviour: async () => phone.billingBehaviour,
             now,
           }),
+          ...phone.billing,
+        }),
         identity: { isSetUp: false },
         isOffline: async () => phone.offline,
         shareCsv: async (name, text) => void phone.shared.push({ name, text }),

@@ -4,6 +4,7 @@ import {
   showDueAd,
   watchRewardedAd,
 } from "@/state/plan/thunks";
+import { continueAsGuest, signOut } from "@/state/profile/thunks";
 import { loadRound, loadRoundLines } from "@/state/records/historyThunks";
 import { atTable, DAY, HOUR, pass } from "./phone";
 
@@ -137,6 +138,73 @@ describe("VIP", () => {
     expect(await purchase).toBe(outcome);
     expect(await phone.stored()).toEqual(before);
     expect(phone.state().status.busy).toBe(false);
+  });
+});
+
+describe("opening a profile asks billing for its plan", () => {
+  const FREE = { vip: false, plan: null, expiresAt: null };
+  const annual = () => ({
+    vip: true,
+    plan: "annual",
+    expiresAt: phone.time + 365 * DAY,
+  });
+  async function relaunch(getEntitlement) {
+    phone.billing = { getEntitlement };
+    await phone.restart();
+    await pass();
+  }
+
+  test("and stores a renewal at launch", async () => {
+    await buy();
+    expire();
+    await relaunch(async () => annual());
+    expect(phone.isVip()).toBe(true);
+    expect((await phone.stored()).entitlements).toMatchObject([
+      { plan: "annual" },
+    ]);
+  });
+
+  test("and stores a refund at sign-in, leaving the credits", async () => {
+    win(1);
+    await buy();
+    await phone.run(signOut());
+    phone.billing = { getEntitlement: async () => FREE };
+    await phone.run(continueAsGuest());
+    await pass();
+    expect([phone.isVip(), phone.credits()]).toEqual([false, 2]);
+  });
+
+  test.each([
+    ["is unchanged", undefined, false],
+    ["is refused", () => Promise.reject(new Error("Refused")), false],
+    ["never comes", () => new Promise(() => {}), false],
+    ["can't be had offline", async () => FREE, true],
+  ])("and writes nothing if the answer %s", async (_case, answer, offline) => {
+    await buy();
+    const { vip, plan, expiresAt } = phone.plan();
+    const before = await phone.stored();
+    Object.assign(phone, { offline, time: phone.time + DAY });
+    await relaunch(answer ?? (async () => ({ vip, plan, expiresAt })));
+    expect(await phone.stored()).toEqual(before);
+    expect(phone.state().status.busy).toBe(false);
+  });
+
+  test.each([
+    ["a purchase", buy],
+    ["a sign-out", () => phone.run(signOut())],
+  ])("and drops an answer that %s overtook", async (_case, overtake) => {
+    let answer;
+    await relaunch(
+      () =>
+        new Promise((resolve) => {
+          answer = resolve;
+        }),
+    );
+    await overtake();
+    const before = await phone.stored();
+    answer(annual());
+    await pass();
+    expect(await phone.stored()).toEqual(before);
   });
 });
 
