@@ -1,12 +1,14 @@
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
-import { Provider } from "react-redux";
 import { AdPlaceholder } from "@/components/features/ads/AdPlaceholder";
 import { Appearance } from "@/components/features/launch/Appearance";
 import { LaunchTrouble } from "@/components/features/launch/LaunchTrouble";
 import { Routes } from "@/components/features/launch/Routes";
 import { useLaunch } from "@/components/features/launch/useLaunch";
 import { LanguageProvider } from "@/i18n/LanguageProvider";
+import { StoreProvider } from "@/state/StoreProvider";
+
+export const unstable_settings = { anchor: "(play)/index" };
 
 preventAutoHideAsync();
 
@@ -26,10 +28,10 @@ export default function RootLayout() {
         {launched.trouble ? (
           <LaunchTrouble trouble={launched.trouble} onRetry={retry} />
         ) : (
-          <Provider store={launched.store}>
+          <StoreProvider store={launched.store}>
             <Routes />
             <AdPlaceholder ads={launched.ads} />
-          </Provider>
+          </StoreProvider>
         )}
       </Appearance>
     </LanguageProvider>

@@ -26,6 +26,10 @@
       body {
         overflow: hidden;
       }
+      button {
+        -webkit-user-select: none;
+        user-select: none;
+      }
       #root {
         display: flex;
         flex: 1;

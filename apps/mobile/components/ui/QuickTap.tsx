@@ -12,7 +12,7 @@ import {
   type QuickTapProps,
   type TapTarget,
 } from "./fingers";
-import { useSpot } from "./Spotlight";
+import { useTapAction } from "./useTapAction";
 
 const ACTIVATE = [{ name: "activate" }];
 
@@ -68,19 +68,15 @@ export function QuickTap({
   ...rest
 }: QuickTapProps) {
   const targets = useContext(TargetsContext);
-  const { act, ring } = useSpot(rest.testID, disabled ? () => {} : onTap);
+  const { fire, ring } = useTapAction(rest.testID, onTap, disabled);
   const [pressed, showPressed] = useState(false);
   const view = useRef<View>(null);
-  const latest = useRef(act);
   const [target] = useState<TapTarget>(() => ({
     bounds: () => view.current?.getBoundingClientRect(),
     showPressed,
-    fire: () => latest.current(),
+    fire,
   }));
 
-  useEffect(() => {
-    latest.current = act;
-  });
   useEffect(() => {
     targets.add(target);
     return () => void targets.delete(target);

@@ -12,6 +12,7 @@ import { dumpDatabases, resetDatabases } from "../fakes/sqlite";
 
 const ROUTES = path.join(__dirname, "../../app");
 const LONGEST_AD_MS = 5000;
+const TWO_FRAMES_MS = 34;
 
 export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 export const sitThroughAnyAd = () => wait(LONGEST_AD_MS);
@@ -65,7 +66,7 @@ export async function tapOn(element) {
   } else {
     fireEvent.press(element);
   }
-  await wait();
+  await wait(TWO_FRAMES_MS);
 }
 
 export async function tap(...ids) {

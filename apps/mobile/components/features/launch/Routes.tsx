@@ -1,26 +1,70 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import type { ReactNode } from "react";
 import { useAppSelector } from "@/state/hooks";
 import { selectProfile } from "@/state/profile/selectors";
+import { selectActiveSession } from "@/state/records/selectors";
 import { useSkin } from "@/theme/useSkin";
 import { useProfileLanguage } from "../settings/useProfileLanguage";
 
-export const NO_HEADER = { headerShown: false };
+const ENTRY = ["sign-in", "email", "create"];
+const PLAY = [
+  "index",
+  "new-session",
+  "new-rules",
+  "history",
+  "session",
+  "round",
+  "paywall",
+  "settings",
+  "language",
+  "help",
+];
 
+const useSignedIn = () => useAppSelector((state) => !!selectProfile(state));
+
+/** A phone keeps a leaving screen mounted while it slides away, and it must show nothing of the profile. */
+function WhileSignedIn({ children }: { children: ReactNode }) {
+  return useSignedIn() && children;
+}
+
+/** One stack for every screen: React passes through some 65 components for each navigator above a tapped key. */
 export function Routes() {
   const { dark, page } = useSkin();
-  const signedIn = useAppSelector((state) => !!selectProfile(state));
+  const signedIn = useSignedIn();
+  const playing = useAppSelector((state) => !!selectActiveSession(state));
   const base = dark ? DarkTheme : DefaultTheme;
   useProfileLanguage();
   return (
     <ThemeProvider
       value={{ ...base, colors: { ...base.colors, background: page } }}
     >
-      <Stack screenOptions={NO_HEADER}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) =>
+          route.name.startsWith("(play)") ? (
+            <WhileSignedIn>{children}</WhileSignedIn>
+          ) : (
+            children
+          )
+        }
+      >
         <Stack.Protected guard={signedIn}>
-          <Stack.Screen name="(play)" />
+          {PLAY.map((name) => (
+            <Stack.Screen key={name} name={`(play)/${name}`} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={playing}>
+          {/* A thumb on the first column of keys must not start the swipe back. */}
+          <Stack.Screen
+            name="(play)/table"
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen name="(play)/rules" />
         </Stack.Protected>
         <Stack.Protected guard={!signedIn}>
-          <Stack.Screen name="(entry)" />
+          {ENTRY.map((name) => (
+            <Stack.Screen key={name} name={`(entry)/${name}`} />
+          ))}
         </Stack.Protected>
         <Stack.Screen name="tutorial" />
       </Stack>

@@ -1,5 +1,7 @@
 import type { Advice } from "@blackjack/rules";
-import { useEffect } from "react";
+import { weakMapMemoize } from "@reduxjs/toolkit";
+import type { TFunction } from "i18next";
+import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useTints } from "@/components/ui/Panel";
@@ -8,7 +10,7 @@ import { Txt, type Variant } from "@/components/ui/Txt";
 import { unconfirmedIn } from "@/state/records/selectors";
 import { RADIUS, SPACE, type ToneName } from "@/theme/tokens";
 import { PLAY_TONES } from "../common/tones";
-import { adviceWords } from "./adviceWords";
+import { fullReason, wordKey } from "./adviceWords";
 import { useRound } from "./roundContext";
 
 const STATE_TONES = {
@@ -29,41 +31,67 @@ function variantFor(word: string): Variant {
   return word.length <= 12 ? "heading" : "smallStrong";
 }
 
-export function AdvicePanel({ onPress }: { onPress: () => void }) {
+/** The same few phrases come back card after card, and each is looked up once. */
+function useRememberedT(): TFunction {
   const { t } = useTranslation();
-  const tints = useTints();
-  const { word, reason, tone, unconfirmed } = useRound(({ advice, rules }) => {
-    const keys = unconfirmedIn(rules);
-    return {
-      ...adviceWords(t, advice, rules, keys),
-      tone: toneOf(advice),
-      unconfirmed: keys.length > 0,
-    };
-  });
+  return useMemo(() => weakMapMemoize(t), [t]);
+}
 
-  // The live region below serves Android and browsers; iOS has none.
+function Tint() {
+  const tone = useRound(({ advice }) => toneOf(advice));
+  return <View style={[adviceStyles.tint, useTints()[tone]]} />;
+}
+
+function Word({ t }: { t: TFunction }) {
+  const { key, tone } = useRound(({ advice }) => ({
+    key: wordKey(advice),
+    tone: toneOf(advice),
+  }));
+  const word = t(key);
+  return (
+    <Txt testID="advice" variant={variantFor(word)} ink={tone}>
+      {word}
+    </Txt>
+  );
+}
+
+function Reason({ t }: { t: TFunction }) {
+  const { key, reason } = useRound(({ advice, rules }) => ({
+    key: wordKey(advice),
+    reason: fullReason(t, advice, rules, unconfirmedIn(rules)),
+  }));
+
+  // The panel's live region serves Android and browsers; iOS has none.
   useEffect(() => {
     if (process.env.EXPO_OS === "ios")
-      AccessibilityInfo.announceForAccessibility(`${word}. ${reason}`);
-  }, [word, reason]);
+      AccessibilityInfo.announceForAccessibility(`${t(key)}. ${reason}`);
+  }, [t, key, reason]);
 
+  return `${reason} `;
+}
+
+/** The tint, the word and the reason each redraw alone. */
+export function AdvicePanel({ onPress }: { onPress: () => void }) {
+  const t = useRememberedT();
+  const unconfirmed = useRound(({ rules }) => unconfirmedIn(rules).length > 0);
   return (
     <Touch
       testID="open-chart"
       accessibilityHint={t("advice.openChart")}
       onPress={onPress}
-      style={[adviceStyles.panel, tints[tone]]}
+      style={adviceStyles.panel}
     >
+      <Tint />
       <View aria-live="polite" style={adviceStyles.content}>
         <View
           style={[adviceStyles.word, unconfirmed && adviceStyles.besideCaveat]}
         >
-          <Txt testID="advice" variant={variantFor(word)} ink={tone}>
-            {word}
-          </Txt>
+          <Word t={t} />
         </View>
         <View testID="advice-reason" style={adviceStyles.reason}>
-          <Txt variant="fine">{`${reason} `}</Txt>
+          <Txt variant="fine">
+            <Reason t={t} />
+          </Txt>
           <View style={adviceStyles.caveat}>
             {unconfirmed && (
               <Txt variant="fine" ink="muted" centered>
@@ -86,6 +114,7 @@ export const adviceStyles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: RADIUS.panel - 2,
   },
+  tint: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.panel - 2 },
   content: { flex: 1 },
   word: {
     position: "absolute",

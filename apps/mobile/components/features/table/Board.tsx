@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useEchoShield } from "@/components/ui/EchoShield";
+import { Pane } from "@/components/ui/Pane";
 import { layout } from "@/components/ui/Panel";
 import { QuickTapSurface } from "@/components/ui/QuickTap";
 import { CardRow } from "./CardRow";
@@ -29,7 +30,9 @@ export function Board({
         contentContainerStyle={styles.rows}
       >
         <CardRow row="dealer" onCard={onCard} />
-        <View style={[styles.line, { height }]}>{panels}</View>
+        <View style={{ height }}>
+          <Pane style={styles.line}>{panels}</Pane>
+        </View>
         <CardRow row="me" onCard={onCard} />
         <CardRow row="others" onCard={onCard} />
       </ScrollView>

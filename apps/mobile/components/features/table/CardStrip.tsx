@@ -1,38 +1,47 @@
+import { RANKS, type Rank } from "@blackjack/rules";
 import { memo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Direction } from "@/components/ui/Direction";
+import { Pane } from "@/components/ui/Pane";
 import { layout } from "@/components/ui/Panel";
 import { Touch } from "@/components/ui/Touch";
 import { Txt } from "@/components/ui/Txt";
 import type { CardEntry, RowName } from "@/storage/schema";
 import { RADIUS } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
-import { useRound } from "./roundContext";
+import { CARD_WIDTH } from "./metrics";
+import { useRound, useTally } from "./roundContext";
+import { useTextScale } from "./useTextScale";
 
 export type OnCard = (card: CardEntry) => void;
 
+type Strip = {
+  row: RowName;
+  onCard: OnCard;
+  width: number;
+  /** What a screen reader says of each rank in this row. */
+  labels: ReadonlyMap<Rank, string>;
+};
+
 const CardChip = memo(function CardChip({
   card,
-  newest,
+  label,
+  width,
   onCard,
 }: {
   card: CardEntry;
-  newest: boolean;
+  label: string | undefined;
+  width: number;
   onCard: OnCard;
 }) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const label = t("table.editCard", {
-    row: t(`row.${card.row}`),
-    rank: card.rank,
-  });
   return (
     <Touch
       testID={`card-${card.row}`}
-      aria-label={newest ? `${label}. ${t("table.newest")}` : label}
+      aria-label={label}
       onPress={() => onCard(card)}
-      style={[styles.place, newest && styles.newest]}
+      style={[styles.card, { width }]}
     >
       <Txt variant="heading" ink="cardInk" figure centered style={styles.face}>
         {card.rank}
@@ -41,40 +50,76 @@ const CardChip = memo(function CardChip({
   );
 });
 
-function Cards({ row, onCard }: { row: RowName; onCard: OnCard }) {
+function Cards({ row, onCard, labels, width }: Strip) {
   const styles = useStyles();
   const cards = useRound(({ rows }) => rows[row]);
-  const newestId = useRound(({ cards: all }) =>
-    all.at(-1)?.row === row ? all.at(-1)?.id : undefined,
-  );
   if (cards.length === 0) return <View style={styles.slot} />;
   return cards.map((card) => (
     <CardChip
       key={card.id}
       card={card}
-      newest={card.id === newestId}
+      label={labels.get(card.rank)}
+      width={width}
       onCard={onCard}
     />
   ));
 }
 
+/** Lies over the row's last card, so that no card redraws when a newer one comes. */
+function NewestRing({
+  row,
+  label,
+  width,
+}: {
+  row: RowName;
+  label: string;
+  width: number;
+}) {
+  const styles = useStyles();
+  const newest = useTally(
+    ({ cards, rows }) => cards.length > 0 && cards.at(-1) === rows[row].at(-1),
+  );
+  return (
+    newest && (
+      <View
+        testID={`newest-${row}`}
+        accessible
+        role="img"
+        aria-label={label}
+        style={[styles.ring, { width, marginStart: -width }]}
+      />
+    )
+  );
+}
+
 /** A row's cards, in order. A long row scrolls sideways and keeps its newest card in view. */
 export function CardStrip({ row, onCard }: { row: RowName; onCard: OnCard }) {
   const styles = useStyles();
+  const { t } = useTranslation();
+  const labels = new Map(
+    RANKS.map((rank) => [
+      rank,
+      t("table.editCard", { row: t(`row.${row}`), rank }),
+    ]),
+  );
+  const width = CARD_WIDTH * useTextScale();
   const scroller = useRef<ScrollView>(null);
   return (
     <Direction dir="ltr" style={layout.fill}>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        contentContainerStyle={styles.cards}
-        showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() =>
-          scroller.current?.scrollToEnd({ animated: false })
-        }
-      >
-        <Cards row={row} onCard={onCard} />
-      </ScrollView>
+      <Pane>
+        <ScrollView
+          ref={scroller}
+          horizontal
+          contentContainerStyle={styles.cards}
+          showsHorizontalScrollIndicator={false}
+          onContentSizeChange={() =>
+            scroller.current?.scrollToEnd({ animated: false })
+          }
+        >
+          <Cards row={row} onCard={onCard} labels={labels} width={width} />
+          <NewestRing row={row} label={t("table.newest")} width={width} />
+        </ScrollView>
+      </Pane>
     </Direction>
   );
 }
@@ -85,8 +130,13 @@ const useStyles = themed((skin) => ({
     flexGrow: 1,
     justifyContent: skin.rightToLeft ? "flex-end" : "flex-start",
   },
-  place: { minWidth: 38, padding: 3, borderRadius: RADIUS.card + 2 },
-  newest: { backgroundColor: skin.tones.purple.ink },
+  card: { padding: 3 },
+  ring: {
+    borderWidth: 3,
+    borderRadius: RADIUS.card + 3,
+    borderColor: skin.tones.purple.ink,
+    pointerEvents: "none",
+  },
   face: {
     top: 0,
     flexGrow: 1,

@@ -16,14 +16,14 @@ import { RADIUS, TARGET } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
 import { KEY_LINES } from "./keyLines";
 import { KEY_GAP } from "./metrics";
-import { useAttempt, useRound, useRoundId } from "./roundContext";
+import { useAttempt, useRoundId, useTally } from "./roundContext";
 
 /** A browser reads out the row's group, then the key's own rank and count. */
 const NAMED_BY_CONTENT = process.env.EXPO_OS === "web";
 const SHARING_THE_TENS: readonly Rank[] = ["J", "Q", "K"];
 
 function UnseenCount({ pips, row }: { pips: Pips; row: RowName }) {
-  const count = useRound(({ unseen }) => unseen[pips]);
+  const count = useTally(({ unseen }) => unseen[pips]);
   return (
     <Txt
       testID={row === "me" ? `unseen-${pipsLabel(pips)}` : undefined}

@@ -4,13 +4,13 @@ import { Label, Txt } from "@/components/ui/Txt";
 import { ranksOf } from "@/state/records/roundView";
 import type { RowName } from "@/storage/schema";
 import { ROW_TONES } from "../common/tones";
-import { useRound } from "./roundContext";
+import { useTally } from "./roundContext";
 import { totalText } from "./totalText";
 
 function RowTotal({ row }: { row: Exclude<RowName, "others"> }) {
   return (
     <Txt testID={`total-${row}`} variant="strong" figure>
-      {useRound(({ rows }) => totalText(ranksOf(rows[row])))}
+      {useTally(({ rows }) => totalText(ranksOf(rows[row])))}
     </Txt>
   );
 }

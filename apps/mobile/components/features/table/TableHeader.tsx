@@ -8,7 +8,7 @@ import { Txt } from "@/components/ui/Txt";
 import { useAppSelector } from "@/state/hooks";
 import { unconfirmedIn } from "@/state/records/selectors";
 import { SPACE, TARGET, type ToneName } from "@/theme/tokens";
-import { useRound } from "./roundContext";
+import { useRound, useTally } from "./roundContext";
 
 function Chip({
   label,
@@ -24,7 +24,7 @@ function Chip({
 
 function CardsSeen() {
   const { t } = useTranslation();
-  const counts = useRound(({ seen, shoe }) => ({
+  const counts = useTally(({ seen, shoe }) => ({
     seen: seen.length,
     total: shoeSize(shoe.decks),
   }));

@@ -8,6 +8,7 @@ import { Txt } from "@/components/ui/Txt";
 import { useAppSelector, useAppStore } from "@/state/hooks";
 import { selectRoundView } from "@/state/records/roundView";
 import { selectUndoable, undo } from "@/state/records/steps";
+import { useSelectorAfterPaint } from "@/state/StoreProvider";
 import type { UndoAction } from "@/storage/schema";
 import { dockStyles } from "./DockButton";
 import { useRoundId } from "./roundContext";
@@ -27,7 +28,7 @@ function stepText(
 function NextStep() {
   const { t } = useTranslation();
   const roundId = useRoundId();
-  const step = useAppSelector((state) => selectUndoable(state, roundId));
+  const step = useSelectorAfterPaint((state) => selectUndoable(state, roundId));
   if (!step) return null;
   return (
     <Txt

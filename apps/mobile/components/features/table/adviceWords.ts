@@ -68,21 +68,20 @@ export function reasonText(
   return `${spot} ${decidedBy ? decidingRule(t, decidedBy, rules) : t("advice.anyRules")}`;
 }
 
-export function adviceWords(
+export const wordKey = (advice: Advice) =>
+  advice.state === "play"
+    ? (`play.${advice.play}` as const)
+    : (`advice.state.${advice.state}` as const);
+
+/** The reason, and the unconfirmed rule that would change the play, if there is one. */
+export function fullReason(
   t: TFunction,
   advice: Advice,
   rules: TableRules,
   unconfirmed: readonly RuleKey[],
-) {
-  if (advice.state !== "play")
-    return {
-      word: t(`advice.state.${advice.state}`),
-      reason: t(`advice.hint.${advice.state}`),
-    };
+): string {
+  if (advice.state !== "play") return t(`advice.hint.${advice.state}`);
   const [doubt] = amongRules(advice.alternatives, unconfirmed);
   const reason = reasonText(t, advice, rules);
-  return {
-    word: t(`play.${advice.play}`),
-    reason: doubt ? `${reason} ${alternativeText(t, doubt)}` : reason,
-  };
+  return doubt ? `${reason} ${alternativeText(t, doubt)}` : reason;
 }

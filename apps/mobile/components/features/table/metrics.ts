@@ -4,5 +4,6 @@
  */
 export const STRIP_HEIGHT = 44;
 export const ADVICE_HEIGHT = 78;
+export const CARD_WIDTH = 38;
 export const KEY_GAP = 2;
 export const GUTTER = 4;

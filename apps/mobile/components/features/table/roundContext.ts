@@ -9,6 +9,7 @@ import {
   selectRoundView,
 } from "@/state/records/roundView";
 import type { Attempt } from "@/state/records/steps";
+import { useSelectorAfterPaint } from "@/state/StoreProvider";
 
 /** The round that the three rows show: the open one, or a finished one being corrected. */
 export const RoundContext = createContext(OPEN_ROUND);
@@ -19,6 +20,15 @@ export const useRoundId = () => useContext(RoundContext);
 export function useRound<T>(pick: (view: RoundView) => T): T {
   const roundId = useRoundId();
   return useAppSelector(
+    (state) => pick(selectRoundView(state, roundId)),
+    shallowEqual,
+  );
+}
+
+/** The same for a tally, which waits until the card and the advice are painted. */
+export function useTally<T>(pick: (view: RoundView) => T): T {
+  const roundId = useRoundId();
+  return useSelectorAfterPaint(
     (state) => pick(selectRoundView(state, roundId)),
     shallowEqual,
   );

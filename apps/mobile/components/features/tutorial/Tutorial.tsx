@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Provider } from "react-redux";
 import { layout } from "@/components/ui/Panel";
 import { SpotContext } from "@/components/ui/Spotlight";
 import { recordCard } from "@/state/records/cardThunks";
 import { OPEN_ROUND } from "@/state/records/roundView";
+import { StoreProvider } from "@/state/StoreProvider";
 import { makeSandbox } from "@/state/sandbox";
 import { ROWS } from "@/storage/schema";
 import { goBack } from "../common/goBack";
@@ -41,7 +41,7 @@ export function Tutorial() {
 
   return (
     <View style={layout.fill}>
-      <Provider store={store}>
+      <StoreProvider store={store}>
         <SpotContext
           value={{
             target: lesson.tap ?? lesson.show,
@@ -52,7 +52,7 @@ export function Tutorial() {
         >
           <Table links={LINKS} sample />
         </SpotContext>
-      </Provider>
+      </StoreProvider>
       <Coach lesson={lesson} index={index} onNext={advance} onExit={goBack} />
     </View>
   );
