@@ -50,6 +50,17 @@ describe.each(LANGUAGE_CODES)("%s", (code) => {
       expect(i18n.t("common.rounds", { count })).toContain(String(count));
   });
 
+  // Text takes its direction from its first letter.
+  if (LANGUAGES[code].rightToLeft)
+    test("starts no sentence with a Latin word", () => {
+      const backwards = Object.values(strings).filter((text) =>
+        /^\P{L}*\p{sc=Latin}.*[\p{sc=Arabic}\p{sc=Hebrew}]/u.test(
+          text.replace(/{{.*?}}/g, ""),
+        ),
+      );
+      expect(backwards).toEqual([]);
+    });
+
   if (code === "en") return;
   test("is not left in English", () => {
     const same = english
