@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Scroller } from "@/components/layout/Page";
 import { Button } from "@/components/ui/Button";
+import { useEchoShield } from "@/components/ui/EchoShield";
 import { Line, layout, Panel } from "@/components/ui/Panel";
 import { Segments } from "@/components/ui/Segments";
 import { Tag } from "@/components/ui/Tag";
@@ -32,6 +33,12 @@ function valueLabel(t: TFunction, { value }: RuleSetting): string {
     : leftToRight(String(value).replace("-", "–"));
 }
 
+/** No comes before Yes on every rule, whichever is its default. */
+function orderedSettings(rule: RuleKey): RuleSetting[] {
+  const settings = settingsOf(rule);
+  return settings[0]?.value === true ? settings.reverse() : settings;
+}
+
 export function progressText(t: TFunction, rules: ChosenRules): string {
   return t("rules.progress", {
     done: RULE_KEYS.length - unconfirmedIn(rules).length,
@@ -46,7 +53,7 @@ function RuleCard({ rule, rules, onChange }: Form & { rule: RuleKey }) {
   const withMark = (mark: boolean) => ({
     confirmed: { ...rules.confirmed, [rule]: mark },
   });
-  const options = settingsOf(rule).map((setting) => ({
+  const options = orderedSettings(rule).map((setting) => ({
     value: setting.value,
     label: valueLabel(t, setting),
     testID: `rule-${rule}-${setting.value}`,
@@ -88,6 +95,7 @@ function RuleCard({ rule, rules, onChange }: Form & { rule: RuleKey }) {
 export function RulesForm({ rules, onChange }: Form) {
   const { t } = useTranslation();
   const complete = unconfirmedIn(rules).length === 0;
+  useEchoShield();
   return (
     <Screen
       title={t("rules.title")}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Scroller } from "@/components/layout/Page";
+import { useEchoShield } from "@/components/ui/EchoShield";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/Panel";
 import { Tile } from "@/components/ui/Tile";
@@ -17,6 +18,7 @@ export function LanguageList() {
   const dispatch = useAppDispatch();
   const { tones, muted } = useSkin();
   const { choice, choose } = useLanguage();
+  useEchoShield();
   const options = [
     { code: "system", name: t("settings.system") },
     ...LANGUAGE_CODES.map((code) => ({ code, name: LANGUAGES[code].name })),

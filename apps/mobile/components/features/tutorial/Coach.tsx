@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/Button";
-import { Line, layout } from "@/components/ui/Panel";
+import { IconButton } from "@/components/ui/IconButton";
+import { Line } from "@/components/ui/Panel";
 import { Label, Txt } from "@/components/ui/Txt";
 import { PAGE_WIDTH, RADIUS, SPACE, TARGET } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
@@ -41,7 +42,7 @@ export function Coach({
   return (
     <View style={[styles.frame, position]}>
       <Line role="region" aria-label={t("tutorial.title")} style={styles.card}>
-        <View aria-live="polite" style={layout.fill}>
+        <View aria-live="polite" style={styles.words}>
           <Label ink="purple">
             {t("tutorial.progress", { step: index + 1, total: LESSONS.length })}
           </Label>
@@ -49,15 +50,14 @@ export function Coach({
             {t(`tutorial.step.${lesson.text}`)}
           </Txt>
         </View>
-        <View style={layout.stack}>
-          {!last && (
-            <Button
-              testID="tutorial-exit"
-              label={t("tutorial.exit")}
-              onPress={onExit}
-              style={styles.button}
-            />
-          )}
+        <View style={styles.actions}>
+          {/* Exit keeps the top corner, clear of a double tap on Next. */}
+          <IconButton
+            testID="tutorial-exit"
+            icon="x"
+            label={t("tutorial.exit")}
+            onPress={onExit}
+          />
           {!lesson.tap && (
             <Button
               testID="tutorial-next"
@@ -86,16 +86,23 @@ const useStyles = themed((skin) => ({
     width: "100%",
     maxWidth: PAGE_WIDTH - SPACE.s,
     minHeight: 96,
-    padding: 10,
     borderRadius: RADIUS.panel,
     borderWidth: 2,
     borderColor: skin.tones.purple.ink,
     backgroundColor: skin.tones.purple.tint,
   },
+  words: { flex: 1, paddingVertical: SPACE.s, paddingStart: 10 },
+  actions: {
+    alignSelf: "stretch",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    gap: SPACE.xs,
+  },
   text: { lineHeight: 19, marginTop: 2 },
   button: {
     minHeight: TARGET,
     paddingHorizontal: 10,
-    borderColor: skin.tones.purple.ink,
+    marginEnd: 6,
+    marginBottom: 6,
   },
 }));
