@@ -8,6 +8,7 @@ import { Txt } from "@/components/ui/Txt";
 import { parseConfirmation, parseEmail, parsePassword } from "@/lib/formChecks";
 import { createAccount, signInWithEmail } from "@/state/profile/thunks";
 import { Screen } from "../common/Screen";
+import { useFieldFocus } from "../common/useFieldFocus";
 import { useProblemText } from "../common/useProblemText";
 import { useSigningIn } from "./useSigningIn";
 
@@ -18,6 +19,9 @@ export function AccountForm({ creating }: { creating: boolean }) {
   const { run, busy, error } = useSigningIn();
   const [typed, setTyped] = useState({ email: "", password: "", confirm: "" });
   const [submitted, setSubmitted] = useState(false);
+  const { fieldProps, focusFirstProblem } = useFieldFocus<keyof typeof typed>(
+    creating ? ["email", "password", "confirm"] : ["email", "password"],
+  );
 
   const email = parseEmail(typed.email);
   const password = parsePassword(typed.password);
@@ -34,7 +38,7 @@ export function AccountForm({ creating }: { creating: boolean }) {
       email.problem ||
       Object.values(checks).some((check) => "problem" in check)
     )
-      return;
+      return focusFirstProblem(checks);
     run(
       (creating ? createAccount : signInWithEmail)(
         email.value,
@@ -48,7 +52,7 @@ export function AccountForm({ creating }: { creating: boolean }) {
     value: typed[name],
     onChangeText: (text: string) =>
       setTyped((before) => ({ ...before, [name]: text })),
-    onSubmitEditing: submit,
+    ...fieldProps(name, submit),
     autoCapitalize: "none" as const,
     autoCorrect: false,
     error: submitted ? problemText(checks[name]) : undefined,

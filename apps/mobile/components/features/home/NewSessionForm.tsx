@@ -10,6 +10,7 @@ import { Tile } from "@/components/ui/Tile";
 import { useFormats } from "@/i18n/LanguageProvider";
 import { parseBalance, parseStake } from "@/lib/amount";
 import { parseName } from "@/lib/formChecks";
+import { ownDirection } from "@/lib/isolate";
 import { selectDraftRules } from "@/state/draft/selectors";
 import { type Draft, draftChanged } from "@/state/draft/slice";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
@@ -17,6 +18,7 @@ import { selectLatestSession, unconfirmedIn } from "@/state/records/selectors";
 import { startSession } from "@/state/records/sessionThunks";
 import { DeckChoice } from "../common/DeckChoice";
 import { Screen } from "../common/Screen";
+import { useFieldFocus } from "../common/useFieldFocus";
 import { useProblemText } from "../common/useProblemText";
 import { progressText } from "../rules/RulesForm";
 
@@ -36,6 +38,11 @@ export function NewSessionForm() {
   const [today] = useState(() => formats.date(Date.now()));
   const [submitted, setSubmitted] = useState(false);
   const started = useRef(false);
+  const { fieldProps, focusFirstProblem } = useFieldFocus([
+    "name",
+    "balance",
+    "stake",
+  ]);
 
   const amounts = latest ?? FIRST_AMOUNTS;
   const balanceText = draft.balance ?? formats.editable(amounts.startBalance);
@@ -49,8 +56,10 @@ export function NewSessionForm() {
   const confirmed = unconfirmedIn(rules).length === 0;
 
   function start() {
-    if (name.problem || balance.problem || stake.problem)
-      return setSubmitted(true);
+    if (name.problem || balance.problem || stake.problem) {
+      setSubmitted(true);
+      return focusFirstProblem({ name, balance, stake });
+    }
     if (started.current) return;
     started.current = true;
     dispatch(
@@ -82,14 +91,16 @@ export function NewSessionForm() {
           />
         )}
         <Field
+          {...fieldProps("name")}
           testID="field-name"
           label={t("newSession.name")}
-          placeholder={today}
+          placeholder={ownDirection(today)}
           value={draft.name ?? ""}
           onChangeText={(text) => change({ name: text })}
           error={errorOf(name)}
         />
         <Field
+          {...fieldProps("balance")}
           testID="field-balance"
           label={t("newSession.balance")}
           inputMode="decimal"
@@ -99,6 +110,7 @@ export function NewSessionForm() {
           error={errorOf(balance)}
         />
         <Field
+          {...fieldProps("stake")}
           testID="field-stake"
           label={t("newSession.stake")}
           inputMode="decimal"
