@@ -5,11 +5,11 @@ import { Page, Scroller } from "@/components/layout/Page";
 import { Button } from "@/components/ui/Button";
 import { FormError } from "@/components/ui/Note";
 import { layout } from "@/components/ui/Panel";
-import { Label, Txt } from "@/components/ui/Txt";
+import { Txt } from "@/components/ui/Txt";
 import { continueAsGuest, signInWithGoogle } from "@/state/profile/thunks";
 import { SPACE } from "@/theme/tokens";
-import { APP_NAME } from "../common/appName";
 import { NotSavedNote } from "../common/Screen";
+import { Wordmark } from "../common/Wordmark";
 import { useSigningIn } from "./useSigningIn";
 
 export function SignIn() {
@@ -25,10 +25,7 @@ export function SignIn() {
             source={require("@/assets/mark.png")}
             style={styles.mark}
           />
-          <View accessible role="heading" aria-level={1} style={styles.name}>
-            <Txt variant="hero" figure centered>{`${APP_NAME.first} `}</Txt>
-            <Label ink="purple">{APP_NAME.rest}</Label>
-          </View>
+          <Wordmark large />
           <Txt variant="small" ink="muted" centered>
             {t("signIn.tagline")}
           </Txt>
@@ -82,6 +79,5 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
   },
   mark: { width: 88, height: 88 },
-  name: { alignItems: "center" },
   notice: { lineHeight: 16, marginBottom: SPACE.xs },
 });

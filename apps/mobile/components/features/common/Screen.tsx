@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Dock, Page } from "@/components/layout/Page";
 import { TopBar } from "@/components/layout/TopBar";
 import { Note } from "@/components/ui/Note";
-import { layout } from "@/components/ui/Panel";
 import { Txt } from "@/components/ui/Txt";
 import { useAppSelector } from "@/state/hooks";
+import { SPACE } from "@/theme/tokens";
 import { goBack } from "./goBack";
 
 export function NotSavedNote() {
@@ -42,14 +43,19 @@ export function Screen({
           aria-level={1}
           variant="heading"
           numberOfLines={2}
-          style={layout.fill}
+          style={styles.title}
         >
           {title}
         </Txt>
-        {trailing}
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </TopBar>
       <NotSavedNote />
       {children}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flex: 1, marginVertical: SPACE.xs },
+  trailing: { flexShrink: 1, marginEnd: SPACE.s },
+});

@@ -1,14 +1,18 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Line, layout, usePanelStyles } from "@/components/ui/Panel";
 import { Tag } from "@/components/ui/Tag";
-import { Tile } from "@/components/ui/Tile";
+import { IconTile } from "@/components/ui/Tile";
+import { Touch } from "@/components/ui/Touch";
 import { Txt } from "@/components/ui/Txt";
 import { useFormats } from "@/i18n/LanguageProvider";
 import { useAppSelector } from "@/state/hooks";
 import { loadSessions } from "@/state/records/historyThunks";
 import { selectLatestSession } from "@/state/records/selectors";
 import type { Session } from "@/storage/schema";
+import { SPACE } from "@/theme/tokens";
 import { Screen } from "../common/Screen";
 import { toneOfChange } from "../common/tones";
 import { ExportButton } from "./ExportButton";
@@ -17,24 +21,53 @@ import { PagedList } from "./PagedList";
 function SessionRow({ session }: { session: Session }) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const { panel } = usePanelStyles();
   const { id, name, net, createdAt, roundCount, unresolvedCount } = session;
   return (
-    <Tile
+    <Touch
       testID="history-session"
-      title={name}
-      detail={`${formats.dateTime(createdAt)}\n${t("common.rounds", { count: roundCount })}`}
       onPress={() => router.navigate({ pathname: "/session", params: { id } })}
+      style={[panel, styles.row]}
     >
-      <View style={styles.totals}>
-        <Txt variant="heading" ink={toneOfChange(net)} figure>
-          {`${formats.change(net)} `}
-        </Txt>
-        <Tag
-          tone={unresolvedCount > 0 ? "gold" : "neutral"}
-          label={t("common.unresolved", { count: unresolvedCount })}
-        />
-      </View>
-    </Tile>
+      <Txt variant="strong" numberOfLines={2}>
+        {name}
+      </Txt>
+      <Line>
+        <Txt
+          variant="small"
+          ink="muted"
+          style={layout.fill}
+        >{`${formats.dateTime(createdAt)}\n${t("common.rounds", { count: roundCount })}`}</Txt>
+        <View style={styles.totals}>
+          <Txt variant="heading" ink={toneOfChange(net)} figure>
+            {`${formats.change(net)} `}
+          </Txt>
+          <Tag
+            tone={unresolvedCount > 0 ? "gold" : "neutral"}
+            label={t("common.unresolved", { count: unresolvedCount })}
+          />
+        </View>
+      </Line>
+    </Touch>
+  );
+}
+
+function NoSessions() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.none}>
+      <IconTile icon="clock" tone="blue" />
+      <Txt ink="muted" centered>
+        {t("history.empty")}
+      </Txt>
+      <Button
+        testID="history-new-session"
+        look="main"
+        icon="plus"
+        label={t("home.newSession")}
+        onPress={() => router.replace("/new-session")}
+      />
+    </View>
   );
 }
 
@@ -43,16 +76,30 @@ export function History() {
   const any = useAppSelector((state) => !!selectLatestSession(state));
   return (
     <Screen title={t("history.title")}>
-      <PagedList
-        load={loadSessions}
-        draw={(session) => <SessionRow session={session} />}
-        empty={t("history.empty")}
-      />
-      {any && <ExportButton />}
+      {any ? (
+        <>
+          <PagedList
+            load={loadSessions}
+            draw={(session) => <SessionRow session={session} />}
+            empty={t("history.empty")}
+          />
+          <ExportButton />
+        </>
+      ) : (
+        <NoSessions />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { gap: 0, paddingVertical: SPACE.s },
+  none: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.m,
+    padding: SPACE.l,
+  },
   totals: { alignItems: "flex-end", gap: 2 },
 });

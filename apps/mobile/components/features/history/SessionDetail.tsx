@@ -1,7 +1,7 @@
 import type { Money } from "@blackjack/rules";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Line, layout, Panel } from "@/components/ui/Panel";
 import { Segments } from "@/components/ui/Segments";
 import { Label, Txt } from "@/components/ui/Txt";
@@ -33,8 +33,8 @@ function Summary({
   const formats = useFormats();
   return (
     <Panel>
-      <Line>
-        <View style={layout.fill}>
+      <Line style={styles.figures}>
+        <View>
           <Label>{t("common.balance")}</Label>
           <Txt testID="session-balance" variant="title" figure>
             {formats.money(balanceOf(session))}
@@ -105,3 +105,7 @@ export function SessionDetail({ id }: { id: string }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { justifyContent: "space-between", flexWrap: "wrap" },
+});

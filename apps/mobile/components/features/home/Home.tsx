@@ -7,7 +7,7 @@ import { Line, layout, usePanelStyles } from "@/components/ui/Panel";
 import { Tag } from "@/components/ui/Tag";
 import { IconTile } from "@/components/ui/Tile";
 import { Touch } from "@/components/ui/Touch";
-import { Label, Txt } from "@/components/ui/Txt";
+import { Txt } from "@/components/ui/Txt";
 import { useAppSelector } from "@/state/hooks";
 import { selectPlan } from "@/state/plan/selectors";
 import { useVip } from "@/state/plan/useVip";
@@ -15,8 +15,8 @@ import { selectActiveSession } from "@/state/records/selectors";
 import { SPACE, TARGET } from "@/theme/tokens";
 import { Banner } from "../ads/Banner";
 import { useHomeAds } from "../ads/useHomeAds";
-import { APP_NAME } from "../common/appName";
 import { NotSavedNote } from "../common/Screen";
+import { Wordmark } from "../common/Wordmark";
 import { SessionCard } from "./SessionCard";
 
 const PLACES = [
@@ -75,9 +75,8 @@ export function Home() {
         }
       >
         <Line>
-          <View accessible role="heading" aria-level={1} style={layout.fill}>
-            <Txt variant="title" figure>{`${APP_NAME.first} `}</Txt>
-            <Label>{APP_NAME.rest}</Label>
+          <View style={layout.fill}>
+            <Wordmark />
           </View>
           <CreditsBadge />
         </Line>
@@ -111,6 +110,7 @@ const styles = StyleSheet.create({
     flexBasis: "45%",
     flexDirection: "row",
     alignItems: "center",
-    padding: SPACE.s,
+    padding: 6,
+    paddingEnd: 2,
   },
 });

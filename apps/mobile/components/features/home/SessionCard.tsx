@@ -4,7 +4,7 @@ import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Line, layout } from "@/components/ui/Panel";
+import { Line } from "@/components/ui/Panel";
 import { Label, Txt } from "@/components/ui/Txt";
 import { useFormats } from "@/i18n/LanguageProvider";
 import { useAppSelector } from "@/state/hooks";
@@ -57,11 +57,11 @@ function ActiveSession({ session }: { session: Session }) {
   const balance = formats.money(balanceOf(session));
   return (
     <>
-      <Txt variant="strong" ink="feltText" numberOfLines={1}>
+      <Txt variant="strong" ink="feltText" numberOfLines={2}>
         {session.name}
       </Txt>
       <Line style={styles.figures}>
-        <View style={layout.fill}>
+        <View>
           <Label ink="feltMuted">{t("common.balance")}</Label>
           <Txt
             testID="home-balance"
@@ -104,7 +104,7 @@ export function SessionCard() {
         <ActiveSession session={latest} />
       ) : (
         <>
-          <Txt variant="title" ink="feltText" centered>
+          <Txt variant="heading" ink="feltText" centered>
             {t(latest ? "home.noActiveSession" : "home.noSession")}
           </Txt>
           <Txt ink="feltMuted" centered>
@@ -128,7 +128,12 @@ const useStyles = themed((skin) => ({
     borderWidth: 8,
     borderColor: skin.feltRim,
   },
-  figures: { alignItems: "flex-start" },
+  figures: {
+    alignItems: "flex-start",
+    justifyContent: "space-between",
+    flexWrap: "wrap",
+    marginTop: SPACE.s,
+  },
   inline: { top: 0 },
   progress: { minHeight: 28, gap: SPACE.xs },
   track: { height: 4, borderRadius: 2, backgroundColor: skin.feltTrack },

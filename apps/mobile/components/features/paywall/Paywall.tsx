@@ -94,11 +94,17 @@ export function Paywall() {
           </>
         }
       >
-        {status.vip && (
+        {status.vip ? (
           <Note
             tone="green"
             text={`${status.title} · ${t("paywall.extends")}`}
           />
+        ) : (
+          <Txt
+            testID="paywall-status"
+            variant="smallStrong"
+            ink="purple"
+          >{`${t("settings.plan")}: ${status.title} · ${status.detail}`}</Txt>
         )}
         {BENEFITS.map(({ name, icon }) => (
           <Line key={name}>
@@ -106,10 +112,10 @@ export function Paywall() {
             <Txt style={layout.fill}>{t(`paywall.${name}`)}</Txt>
           </Line>
         ))}
+        <Txt variant="smallStrong">{t("ad.note")}</Txt>
         <Txt variant="small" ink="muted">
           {t("paywall.free")}
         </Txt>
-        <Txt variant="smallStrong">{t("ad.note")}</Txt>
       </Scroller>
     </Screen>
   );

@@ -1,0 +1,83 @@
+import { expect, test } from "./support/player";
+
+/** The clock stands still, so the two taps are a double tap on any machine. */
+async function doubleTap(page, control, across = 0.5) {
+  await control.tap({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  const tap = () => page.touchscreen.tap(x + width * across, y + height / 2);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await tap();
+  await page.clock.runFor(100);
+  await expect(control).toBeHidden();
+  await tap();
+  await page.clock.resume();
+}
+
+test.describe("a double tap", () => {
+  test("on the rules' Done doesn't undo a card", async ({ page, player }) => {
+    await player.sitDown();
+    await player.tap("key-me-5", "open-rules");
+    await doubleTap(page, player.at("rules-done"), 0.1);
+    await player.tap("key-me-6");
+    await expect(player.at("card-me")).toHaveText(["5", "6"]);
+  });
+
+  test("on the rules' Done doesn't start the session", async ({
+    page,
+    player,
+  }) => {
+    await player.tap("signin-guest", "home-new-session", "open-rules");
+    await doubleTap(page, player.at("rules-done"));
+    await player.tap("back");
+    await expect(page.getByText("No sessions yet")).toBeVisible();
+  });
+
+  test("on a language doesn't sign out", async ({ page, player }) => {
+    await player.tap("signin-guest", "home-settings", "open-language");
+    await doubleTap(page, player.at("language-de"));
+    await player.tap("back");
+    await expect(player.at("home-settings")).toContainText("Einstellungen");
+  });
+
+  test("on Next doesn't leave the tutorial", async ({ page, player }) => {
+    await player.tap("signin-tutorial");
+    await doubleTap(page, player.at("tutorial-next"));
+    await player.tap("key-dealer-10");
+    await expect(page.getByText("Step 3 of 24")).toBeVisible();
+  });
+});
+
+test("Return moves through a form, and submits it from the last field", async ({
+  page,
+  player,
+}) => {
+  await player.tap("signin-create", "field-email");
+  await page.keyboard.type("ann@example.com\n");
+  await expect(player.at("field-password")).toBeFocused();
+  await expect(player.at("form-error")).toHaveCount(0);
+  await page.keyboard.type("long enough\nlong enough\n");
+  await expect(player.at("home-credits")).toBeVisible();
+});
+
+test("an empty History leads to the form, whose refusal goes to the wrong field", async ({
+  player,
+}) => {
+  await player.tap("signin-guest", "home-history", "history-new-session");
+  await player.at("field-stake").fill("0");
+  await player.tap("field-name", "form-submit");
+  await expect(player.at("field-stake")).toBeFocused();
+});
+
+test("a huge balance stays on one line", async ({ player }) => {
+  const lines = (node) =>
+    Math.round(
+      node.offsetHeight / Number.parseFloat(getComputedStyle(node).lineHeight),
+    );
+  await player.sitDown({ balance: "999999999.99", stake: "999999.99" });
+  await player.finish("surrender", "loss");
+  await player.tap("back");
+  expect(await player.at("home-balance").evaluate(lines)).toBe(1);
+  await player.tap("home-history", "history-session");
+  expect(await player.at("session-balance").evaluate(lines)).toBe(1);
+});
