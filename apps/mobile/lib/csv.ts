@@ -2,6 +2,8 @@ import { MONEY_UNIT, type Money, type Result } from "@blackjack/rules";
 import { unparse } from "papaparse";
 
 export type CsvRound = {
+  /** Of the session. */
+  name: string;
   shoe: number;
   number: number;
   stake: Money;
@@ -27,13 +29,10 @@ const bracketed = (hands: string) =>
 
 export const csvHeader = () => BYTE_ORDER_MARK + lines([COLUMNS]);
 
-export function csvRounds(
-  session: string,
-  rounds: readonly CsvRound[],
-): string {
+export function csvRounds(rounds: readonly CsvRound[]): string {
   return lines(
     rounds.map((round) => [
-      session,
+      round.name,
       round.shoe,
       round.number,
       round.stake / MONEY_UNIT,

@@ -18,7 +18,6 @@ export function makeSandbox(): Store {
     vault: {
       save() {},
       watch() {},
-      hasUnsaved: () => false,
       flush: absent,
       read: absent,
     },

@@ -14,7 +14,6 @@ export type Vault = {
   flush(): Promise<void>;
   /** Runs after every earlier save, so it never sees stale records. */
   read<T>(query: (select: Select) => Promise<T>): Promise<T>;
-  hasUnsaved(): boolean;
   watch(listener: (failing: boolean) => void): void;
 };
 
@@ -95,7 +94,6 @@ export function vaultOn(
     },
     flush,
     read,
-    hasUnsaved: () => backlog.length > 0,
     watch(listener) {
       report = listener;
     },

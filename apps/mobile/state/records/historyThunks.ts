@@ -1,4 +1,3 @@
-import { csvHeader, csvRounds } from "@/lib/csv";
 import {
   type PageQuery,
   readBalances,
@@ -6,7 +5,6 @@ import {
   readSession,
   readSessions,
 } from "@/storage/history";
-import type { Session } from "@/storage/schema";
 import type { Select } from "@/storage/sql";
 import {
   findRound,
@@ -15,13 +13,9 @@ import {
   shoesNeeded,
 } from "@/storage/workingSet";
 import type { Thunk } from "../makeStore";
-import { oneAtATime } from "../oneAtATime";
-import { isVip, selectPlan } from "../plan/selectors";
 import { selectProfile, selectProfileId } from "../profile/selectors";
 import { selectHasRound, selectRoundView } from "./roundView";
 import { recordsLoaded } from "./slice";
-
-const EVERYTHING: PageQuery = { before: Number.MAX_SAFE_INTEGER, limit: -1 };
 
 /** Every read names the signed-in profile, so none can reach another's records. */
 const reading =
@@ -84,37 +78,3 @@ export const loadRound =
     dispatch(recordsLoaded(loaded));
     return true;
   };
-
-const sessionAsCsv = (session: Session) =>
-  reading(async (select) =>
-    csvRounds(
-      session.name,
-      (await readRoundLines(select, session.id, EVERYTHING)).reverse(),
-    ),
-  );
-
-/** One session, or all of them. Each is read in its own turn, so saves are not held up. */
-export const exportCsv = (only?: Session) =>
-  oneAtATime<"done" | "needsPlan" | "failed">(
-    async (dispatch, getState, { now, shareCsv }) => {
-      const plan = selectPlan(getState());
-      if (!isVip(plan, now()) && plan.credits < 1) return "needsPlan";
-      try {
-        const sessions = only
-          ? [only]
-          : (await dispatch(loadSessions(EVERYTHING))).reverse();
-        const parts = [csvHeader()];
-        for (const session of sessions)
-          parts.push(await dispatch(sessionAsCsv(session)));
-        await shareCsv(
-          only
-            ? `blackjack-session-${only.number}.csv`
-            : "blackjack-history.csv",
-          parts.join(""),
-        );
-        return "done";
-      } catch {
-        return "failed";
-      }
-    },
-  );

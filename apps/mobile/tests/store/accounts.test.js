@@ -47,7 +47,7 @@ test("an account deleted with a write pending leaves nothing, and its email star
   phone.disk.room = 0;
   phone.deal("me", "5");
   await phone.run(deleteAccount());
-  expect(phone.vault.hasUnsaved()).toBe(true);
+  await expect(phone.vault.flush()).rejects.toThrow("full");
   phone.disk.room = Infinity;
   expect(await phone.stored()).toEqual(guestOnly);
 

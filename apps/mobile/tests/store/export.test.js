@@ -1,8 +1,9 @@
 import { parse } from "csv-parse/sync";
 import { buyPlan } from "@/state/plan/thunks";
+import { exportCsv, ROUNDS_PER_PAGE } from "@/state/records/exportThunks";
 import { splitHand } from "@/state/records/handThunks";
-import { exportCsv } from "@/state/records/historyThunks";
 import { OPEN_ROUND } from "@/state/records/roundView";
+import { startShoeAt } from "@/state/records/shoeThunks";
 import { atTable } from "./phone";
 
 const read = ({ text }) =>
@@ -79,4 +80,28 @@ test("exporting needs a credit or VIP", async () => {
   expect(phone.shared).toEqual([]);
   await phone.run(buyPlan("monthly"));
   expect(await phone.run(exportCsv())).toBe("done");
+});
+
+test("no round is lost or repeated between pages, and one session exports alone", async () => {
+  const lengths = { A: 3, B: ROUNDS_PER_PAGE + 1, C: 2 };
+  const phone = await atTable({ name: "Empty" });
+  const sessions = {};
+  for (const [name, length] of Object.entries(lengths)) {
+    phone.start({ name });
+    for (let round = 1; round <= length; round++) {
+      phone.finish("push");
+      if (round % 50 === 0) phone.run(startShoeAt(OPEN_ROUND));
+    }
+    sessions[name] = phone.view().session;
+  }
+  await phone.run(exportCsv());
+  await phone.run(exportCsv(sessions.B));
+
+  const roundsOf = (session) =>
+    Array.from({ length: lengths[session] }, (_, i) => `${session}${i + 1}`);
+  const [all, one] = phone.shared.map((file) =>
+    read(file).map(({ session, round }) => `${session}${round}`),
+  );
+  expect(all).toEqual(["A", "B", "C"].flatMap(roundsOf));
+  expect(one).toEqual(roundsOf("B"));
 });

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { continueAsGuest, signInWithEmail } from "@/state/profile/thunks";
-import { exportCsv, loadSessions } from "@/state/records/historyThunks";
+import { exportCsv } from "@/state/records/exportThunks";
+import { loadSessions } from "@/state/records/historyThunks";
 import { makePhone } from "./phone";
 
 // Written by the app at schema version 1. Never rewrite it: every later version must open it.

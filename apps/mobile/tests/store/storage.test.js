@@ -40,8 +40,10 @@ describe("killed at any statement of a write", () => {
       act(phone);
       const after = phone.records();
       expect(after).not.toEqual(before);
+      phone.vault.flush().then(() => {
+        written = true;
+      });
       await pass();
-      written = !phone.vault.hasUnsaved();
       await phone.crash();
       expect(phone.records()).toEqual(written ? after : before);
     }

@@ -5,7 +5,7 @@ import { Dock } from "@/components/layout/Page";
 import { Button } from "@/components/ui/Button";
 import { FormError } from "@/components/ui/Note";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
-import { exportCsv } from "@/state/records/historyThunks";
+import { exportCsv } from "@/state/records/exportThunks";
 import type { Session } from "@/storage/schema";
 
 /** Exports one session, or all of them. */
