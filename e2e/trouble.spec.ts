@@ -4,6 +4,8 @@ import { expect, test as playing } from "./support/player";
 /** SQLite's header begins with a fixed text, and keeps `user_version` at byte 60. */
 const GARBLED = { position: 0, bytes: Array(16).fill(7) };
 const VERSION_99 = { position: 60, bytes: [0, 0, 0, 99] };
+/** The pool file's own header lies before the database. */
+const POOL_DIGEST = { position: 512 - 4096, bytes: Array(12).fill(7) };
 
 const test = playing.extend({
   disk: async ({ context, page, baseURL: origin }, use) => {
@@ -87,6 +89,16 @@ test("a damaged database is left as it is, and empty records begin beside it", a
   await page.reload();
   await expect(player.at("card-me")).toHaveText(["A"]);
   expect(await databaseDigest(page)).toBe(damaged);
+});
+
+test("damage to the header of the browser's file loses no card", async ({
+  page,
+  player,
+}) => {
+  await patchDatabase(page, POOL_DIGEST);
+  await player.restart();
+  await player.tap("home-resume");
+  await expect(player.at("card-me")).toHaveText(["7", "9"]);
 });
 
 test("a database from a newer version is left as it is, with no offer to start again", async ({

@@ -5,6 +5,7 @@ import {
 } from "expo-sqlite";
 import { journalFor } from "./journal";
 import { MIGRATIONS } from "./migrations";
+import { openFile } from "./openFile";
 import { preferences } from "./preferences";
 import { type Vault, vaultOn } from "./vault";
 
@@ -35,7 +36,7 @@ export async function openVault(): Promise<Vault> {
     preferences.get("recordsCreated"),
   ]);
   const file = chosen ?? FIRST_FILE;
-  const db = await openDatabaseAsync(file);
+  const db = await openFile(file);
   await migrate(db, created === file);
   await db.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;");
   if (created !== file) await preferences.set("recordsCreated", file);
