@@ -11,10 +11,13 @@ import {
 import {
   selectHand,
   splitHand,
+  splitLate,
   toggleDouble,
   unsplitHand,
 } from "@/state/records/handThunks";
 import { loadRound } from "@/state/records/historyThunks";
+import { canStartDealAt, moveDeal } from "@/state/records/nextDeal";
+import { saveResult } from "@/state/records/resultThunks";
 import { OPEN_ROUND } from "@/state/records/roundView";
 import { changeRules } from "@/state/records/sessionThunks";
 import {
@@ -48,6 +51,12 @@ const STEPS = {
   moveBack: (phone, { card }) =>
     card && phone.run(moveCard(card, "previousRound")),
   split: (phone, { id }) => phone.run(splitHand(id)),
+  splitLate: (phone, { card }) => card && phone.run(splitLate(card)),
+  nextDeal(phone, { id, card, result, stake }) {
+    if (!card || !canStartDealAt(phone.view(id), card)) return;
+    if (id !== OPEN_ROUND) return phone.run(moveDeal(card));
+    return phone.run(saveResult(id, { result, stake, nextDeal: card }));
+  },
   unsplit: (phone, { id }) => phone.run(unsplitHand(id)),
   double: (phone, { id }) => phone.run(toggleDouble(id)),
   result: (phone, { id, result, stake }) => phone.save(id, result, stake),
