@@ -1,3 +1,4 @@
+import { readdirSync } from "node:fs";
 import { expect, test } from "./support/player";
 
 /** The clock stands still, so the two taps are a double tap on any machine. */
@@ -80,4 +81,37 @@ test("a huge balance stays on one line", async ({ player }) => {
   expect(await player.at("home-balance").evaluate(lines)).toBe(1);
   await player.tap("home-history", "history-session");
   expect(await player.at("session-balance").evaluate(lines)).toBe(1);
+});
+
+test("no address shows a profile's screen after signing out", async ({
+  page,
+  player,
+}) => {
+  await player.sitDown();
+  await player.tap("back", "home-settings", "sign-out");
+  await page.goBack();
+  await expect(player.at("home-balance")).toBeHidden();
+  for (const file of readdirSync("apps/mobile/app/(play)")) {
+    await page.goto(`/${file.replace(/(index)?\.tsx$/, "")}`);
+    await expect(player.at("signin-guest")).toBeVisible();
+  }
+});
+
+test.describe("zoomed to 150%", () => {
+  test.use({ viewport: { width: 250, height: 444 } });
+  test("three split hands leave every control and card within the screen's width", async ({
+    player,
+  }) => {
+    await player.sitDown();
+    await player.tap("key-me-8", "key-me-8", "split", "key-me-8", "split");
+    await player.tap("key-me-3");
+    for (const id of ["hand-3", "split", "double", "end-session", "card-me"]) {
+      await player.at(id).first().scrollIntoViewIfNeeded();
+      await expect(player.at(id).first()).toBeInViewport({ ratio: 0.99 });
+      const { x, width } = await player.at(id).first().boundingBox();
+      expect(x + width).toBeLessThanOrEqual(250);
+    }
+    await player.finish("unresolved");
+    await expect(player.at("rounds-recorded")).toHaveText("1 round");
+  });
 });

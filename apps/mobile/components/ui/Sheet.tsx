@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PAGE_WIDTH, RADIUS, SPACE } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
+import { useCrowded } from "@/theme/useTextScale";
 import { notePress, useEchoShield } from "./EchoShield";
 import { IconButton } from "./IconButton";
 import { Line, layout } from "./Panel";
@@ -61,6 +62,8 @@ export function Sheet({
   const { act: dismiss } = useSpot(undefined, onClose);
   const overlay = useModal(dismiss, useIsFocused());
   const { offset, handlers } = useDragToClose(dismiss);
+  // Large text would leave a pinned footer no room above it.
+  const pinned = !useCrowded();
   useEchoShield();
 
   return (
@@ -110,8 +113,9 @@ export function Sheet({
             contentContainerStyle={styles.body}
           >
             {children}
+            {!pinned && footer}
           </ScrollView>
-          {footer && (
+          {pinned && footer && (
             <View style={[layout.stack, styles.footer]}>{footer}</View>
           )}
         </Rise>

@@ -39,9 +39,9 @@ const useStyles = themed((skin) => ({
     ...StyleSheet.absoluteFill,
     borderRadius: RADIUS.field,
     borderWidth: 3,
-    borderColor: skin.tones.purple.ink,
+    borderColor: skin.tones.gold.ink,
     outlineWidth: 3,
     outlineStyle: "solid",
-    outlineColor: skin.tones.purple.tint,
+    outlineColor: skin.tones.gold.tint,
   },
 }));

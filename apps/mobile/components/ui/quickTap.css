@@ -6,7 +6,7 @@
 }
 
 /* Where the Table fits, a thumb that drifts must not be taken for a scroll. */
-@media (min-height: 616px) {
+@media (min-width: 360px) and (min-height: 616px) {
   [data-quick-tap] {
     touch-action: none;
   }

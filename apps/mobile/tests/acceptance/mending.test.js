@@ -132,3 +132,18 @@ describe("the stake offered for a finished round", () => {
     expect(offeredStake()).toBe(stake);
   });
 });
+
+test("a typed stake outlasts a change of a hand's outcome", async () => {
+  await deal({ dealer: [6], me: [8, 8] });
+  await tap("split");
+  await deal({ me: [3] });
+  await tap("double", "finish-round");
+  typeStake("75");
+  await tap("outcome-1-win", "outcome-2-loss");
+  expect(offeredStake()).toBe("25");
+  await tap("outcome-2-win");
+  expect(offeredStake()).toBe("75");
+  typeStake("70");
+  await tap("outcome-2-push");
+  expect(offeredStake()).toBe("70");
+});

@@ -13,6 +13,7 @@ import { selectPlan } from "@/state/plan/selectors";
 import { useVip } from "@/state/plan/useVip";
 import { selectActiveSession } from "@/state/records/selectors";
 import { SPACE, TARGET } from "@/theme/tokens";
+import { useCrowded } from "@/theme/useTextScale";
 import { Banner } from "../ads/Banner";
 import { useHomeAds } from "../ads/useHomeAds";
 import { NotSavedNote } from "../common/Screen";
@@ -45,6 +46,7 @@ export function Home() {
   const { t } = useTranslation();
   const { panel } = usePanelStyles();
   const active = useAppSelector((state) => !!selectActiveSession(state));
+  const crowded = useCrowded();
   useHomeAds();
   return (
     <Page>
@@ -87,7 +89,7 @@ export function Home() {
               key={name}
               testID={`home-${name}`}
               onPress={() => router.navigate(`/${name}`)}
-              style={[panel, styles.place]}
+              style={[panel, styles.place, crowded && styles.wide]}
             >
               <IconTile icon={icon} tone={tone} />
               <Txt variant="smallStrong" style={layout.fill}>
@@ -113,4 +115,5 @@ const styles = StyleSheet.create({
     padding: 6,
     paddingEnd: 2,
   },
+  wide: { flexBasis: "100%" },
 });

@@ -18,6 +18,7 @@ import { leftToRight } from "@/lib/isolate";
 import type { ChosenRules } from "@/state/draft/selectors";
 import { unconfirmedIn } from "@/state/records/selectors";
 import { TARGET } from "@/theme/tokens";
+import { useCrowded } from "@/theme/useTextScale";
 import { goBack } from "../common/goBack";
 import { Screen } from "../common/Screen";
 
@@ -48,6 +49,7 @@ export function progressText(t: TFunction, rules: ChosenRules): string {
 
 function RuleCard({ rule, rules, onChange }: Form & { rule: RuleKey }) {
   const { t } = useTranslation();
+  const crowded = useCrowded();
   const name = t(`rules.name.${rule}`);
   const confirmed = rules.confirmed[rule];
   const withMark = (mark: boolean) => ({
@@ -67,8 +69,8 @@ function RuleCard({ rule, rules, onChange }: Form & { rule: RuleKey }) {
         </Txt>
         {!confirmed && <Tag tone="gold" label={t("rules.unconfirmed")} />}
       </Line>
-      <Line>
-        <View style={layout.fill}>
+      <View style={crowded ? layout.stack : layout.line}>
+        <View style={!crowded && layout.fill}>
           <Segments
             label={name}
             options={options}
@@ -87,7 +89,7 @@ function RuleCard({ rule, rules, onChange }: Form & { rule: RuleKey }) {
           onPress={() => onChange(withMark(true))}
           style={styles.confirm}
         />
-      </Line>
+      </View>
     </Panel>
   );
 }

@@ -9,6 +9,7 @@ import { Touch } from "@/components/ui/Touch";
 import { Txt, type Variant } from "@/components/ui/Txt";
 import { unconfirmedIn } from "@/state/records/selectors";
 import { RADIUS, SPACE, type ToneName } from "@/theme/tokens";
+import { useCrowded } from "@/theme/useTextScale";
 import { PLAY_TONES } from "../common/tones";
 import { fullReason, wordKey } from "./adviceWords";
 import { useRound } from "./roundContext";
@@ -73,6 +74,7 @@ function Reason({ t }: { t: TFunction }) {
 /** The tint, the word and the reason each redraw alone. */
 export function AdvicePanel({ onPress }: { onPress: () => void }) {
   const t = useRememberedT();
+  const crowded = useCrowded();
   const unconfirmed = useRound(({ rules }) => unconfirmedIn(rules).length > 0);
   return (
     <Touch
@@ -84,17 +86,22 @@ export function AdvicePanel({ onPress }: { onPress: () => void }) {
       <Tint />
       <View aria-live="polite" style={adviceStyles.content}>
         <View
-          style={[adviceStyles.word, unconfirmed && adviceStyles.besideCaveat]}
+          style={
+            !crowded && [
+              adviceStyles.word,
+              unconfirmed && adviceStyles.besideCaveat,
+            ]
+          }
         >
           <Word t={t} />
         </View>
-        <View testID="advice-reason" style={adviceStyles.reason}>
+        <View testID="advice-reason" style={!crowded && adviceStyles.reason}>
           <Txt variant="fine">
             <Reason t={t} />
           </Txt>
-          <View style={adviceStyles.caveat}>
+          <View style={!crowded && adviceStyles.caveat}>
             {unconfirmed && (
-              <Txt variant="fine" ink="muted" centered>
+              <Txt variant="fine" ink="muted" centered={!crowded}>
                 {t("advice.unconfirmed")}
               </Txt>
             )}
@@ -115,7 +122,7 @@ export const adviceStyles = StyleSheet.create({
     borderRadius: RADIUS.panel - 2,
   },
   tint: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.panel - 2 },
-  content: { flex: 1 },
+  content: { flex: 1, justifyContent: "center" },
   word: {
     position: "absolute",
     top: 0,

@@ -4,10 +4,10 @@ import { useEchoShield } from "@/components/ui/EchoShield";
 import { Pane } from "@/components/ui/Pane";
 import { layout } from "@/components/ui/Panel";
 import { QuickTapSurface } from "@/components/ui/QuickTap";
+import { useCrowding, useTextScale } from "@/theme/useTextScale";
 import { CardRow } from "./CardRow";
 import type { OnCard } from "./CardStrip";
 import { ADVICE_HEIGHT, GUTTER } from "./metrics";
-import { useTextScale } from "./useTextScale";
 
 /** The three rows, with panels between the dealer's and mine and buttons below. */
 export function Board({
@@ -19,9 +19,8 @@ export function Board({
   dock: ReactNode;
   onCard: OnCard;
 }) {
-  const scale = useTextScale();
-  // Larger text also wraps onto more lines.
-  const height = ADVICE_HEIGHT * scale * scale;
+  // Crowded text wraps onto more lines.
+  const height = ADVICE_HEIGHT * useTextScale() * useCrowding();
   useEchoShield();
   return (
     <QuickTapSurface style={layout.fill}>
@@ -44,5 +43,5 @@ export function Board({
 const styles = StyleSheet.create({
   rows: { flexGrow: 1, gap: GUTTER, paddingHorizontal: GUTTER },
   line: { flexDirection: "row", gap: GUTTER },
-  dock: { padding: GUTTER },
+  dock: { flexWrap: "wrap", padding: GUTTER },
 });

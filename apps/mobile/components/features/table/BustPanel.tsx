@@ -1,3 +1,4 @@
+import { bustChance, unseenIn } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
@@ -10,8 +11,12 @@ import { RADIUS } from "@/theme/tokens";
 import { themed, useSkin } from "@/theme/useSkin";
 import { useRound } from "./roundContext";
 
-/** A hard 16 from a full shoe: 8 of the 13 ranks bust it. */
-const SAMPLE_SHARE = 8 / 13;
+/** 10, 6 against a 9, first out of a six-deck shoe. */
+const SAMPLE_SHARE = bustChance(
+  ["10", "6"],
+  "9",
+  unseenIn(6, ["10", "6", "9"]),
+);
 
 function Figure({
   share,

@@ -10,9 +10,11 @@ import { Txt } from "@/components/ui/Txt";
 import type { CardEntry, RowName } from "@/storage/schema";
 import { RADIUS } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
+import { useTextScale } from "@/theme/useTextScale";
 import { CARD_WIDTH } from "./metrics";
 import { useRound, useTally } from "./roundContext";
-import { useTextScale } from "./useTextScale";
+
+const RING = 3;
 
 export type OnCard = (card: CardEntry) => void;
 
@@ -53,7 +55,8 @@ const CardChip = memo(function CardChip({
 function Cards({ row, onCard, labels, width }: Strip) {
   const styles = useStyles();
   const cards = useRound(({ rows }) => rows[row]);
-  if (cards.length === 0) return <View style={styles.slot} />;
+  if (cards.length === 0)
+    return <View style={[styles.slot, { width: width - 2 * RING }]} />;
   return cards.map((card) => (
     <CardChip
       key={card.id}
@@ -130,17 +133,18 @@ const useStyles = themed((skin) => ({
     flexGrow: 1,
     justifyContent: skin.rightToLeft ? "flex-end" : "flex-start",
   },
-  card: { padding: 3 },
+  card: { padding: RING },
   ring: {
-    borderWidth: 3,
-    borderRadius: RADIUS.card + 3,
+    borderWidth: RING,
+    borderRadius: RADIUS.card + RING,
     borderColor: skin.tones.purple.ink,
     pointerEvents: "none",
   },
   face: {
     top: 0,
     flexGrow: 1,
-    paddingTop: 8,
+    lineHeight: 34,
+    paddingTop: 2,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: skin.cardEdge,
@@ -148,8 +152,7 @@ const useStyles = themed((skin) => ({
     overflow: "hidden",
   },
   slot: {
-    width: 32,
-    margin: 3,
+    margin: RING,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderStyle: "dashed",

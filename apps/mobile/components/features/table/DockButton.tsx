@@ -4,6 +4,15 @@ import { useTints } from "@/components/ui/Panel";
 import { Touch, type TouchProps } from "@/components/ui/Touch";
 import { Txt } from "@/components/ui/Txt";
 import { RADIUS } from "@/theme/tokens";
+import { useCrowded } from "@/theme/useTextScale";
+
+/** Crowded buttons go two to a line. */
+export function useDockShare(share: number) {
+  return {
+    flexGrow: share,
+    flexBasis: useCrowded() ? ("40%" as const) : 0,
+  };
+}
 
 /** One of the buttons under the rows. `share` is its part of the width. */
 export function DockButton({
@@ -23,8 +32,9 @@ export function DockButton({
     soft: { fill: buttons.soft, ink: "neutral" as const },
     marked: { fill: tints.gold, ink: "gold" as const },
   }[look];
+  const width = useDockShare(share);
   return (
-    <Touch {...rest} style={[dockStyles.button, fill, { flexGrow: share }]}>
+    <Touch {...rest} style={[dockStyles.button, fill, width]}>
       <Txt
         variant={look === "main" ? "strong" : "fineStrong"}
         ink={ink}
@@ -39,7 +49,6 @@ export function DockButton({
 
 export const dockStyles = StyleSheet.create({
   button: {
-    flexBasis: 0,
     minHeight: 46,
     paddingHorizontal: 2,
     justifyContent: "center",

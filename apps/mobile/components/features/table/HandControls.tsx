@@ -137,6 +137,7 @@ export function HandActions() {
 const useStyles = themed((skin) => {
   const outlined = {
     minWidth: TARGET,
+    minHeight: TARGET,
     justifyContent: "center",
     borderRadius: RADIUS.field,
     borderWidth: 1,

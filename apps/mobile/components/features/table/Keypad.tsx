@@ -14,12 +14,14 @@ import { recordCard } from "@/state/records/cardThunks";
 import type { RowName } from "@/storage/schema";
 import { RADIUS, TARGET } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
+import { useTextScale } from "@/theme/useTextScale";
 import { KEY_LINES } from "./keyLines";
 import { KEY_GAP } from "./metrics";
 import { useAttempt, useRoundId, useTally } from "./roundContext";
 
 /** A browser reads out the row's group, then the key's own rank and count. */
 const NAMED_BY_CONTENT = process.env.EXPO_OS === "web";
+const COUNT_HEIGHT = 14;
 const SHARING_THE_TENS: readonly Rank[] = ["J", "Q", "K"];
 
 function UnseenCount({ pips, row }: { pips: Pips; row: RowName }) {
@@ -40,6 +42,7 @@ function UnseenCount({ pips, row }: { pips: Pips; row: RowName }) {
 export function Keypad({ row }: { row: RowName }) {
   const { t } = useTranslation();
   const styles = useKeyStyles();
+  const scale = useTextScale();
   const roundId = useRoundId();
   const attempt = useAttempt();
 
@@ -70,7 +73,7 @@ export function Keypad({ row }: { row: RowName }) {
                 {rank}
               </Txt>
               {SHARING_THE_TENS.includes(rank) ? (
-                <View style={styles.noCount} />
+                <View style={{ height: COUNT_HEIGHT * scale }} />
               ) : (
                 <UnseenCount pips={pipsOf(rank)} row={row} />
               )}
@@ -94,5 +97,4 @@ export const useKeyStyles = themed((skin) => ({
     backgroundColor: skin.key,
   },
   wide: { flexGrow: 2, flexBasis: KEY_GAP },
-  noCount: { height: 14 },
 }));

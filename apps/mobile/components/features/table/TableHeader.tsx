@@ -1,6 +1,6 @@
 import { shoeSize } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { TopBar } from "@/components/layout/TopBar";
 import { Tag } from "@/components/ui/Tag";
 import { Touch, type TouchProps } from "@/components/ui/Touch";
@@ -8,15 +8,17 @@ import { Txt } from "@/components/ui/Txt";
 import { useAppSelector } from "@/state/hooks";
 import { unconfirmedIn } from "@/state/records/selectors";
 import { SPACE, TARGET, type ToneName } from "@/theme/tokens";
+import { useCrowded } from "@/theme/useTextScale";
 import { useRound, useTally } from "./roundContext";
 
 function Chip({
   label,
   tone,
+  style,
   ...rest
 }: TouchProps & { label: string; tone: ToneName }) {
   return (
-    <Touch {...rest} style={styles.chip}>
+    <Touch {...rest} style={[styles.chip, style]}>
       <Tag label={label} tone={tone} />
     </Touch>
   );
@@ -55,21 +57,13 @@ export function TableHeader({
     incomplete: view.incomplete,
     unconfirmed: unconfirmedIn(view.rules).length > 0,
   }));
-  return (
-    <TopBar onBack={onBack}>
-      <Touch
-        testID="open-rounds"
-        accessibilityHint={t("table.openRounds")}
-        onPress={onRounds}
-        style={styles.progress}
-      >
-        <Txt testID="rounds-recorded" variant="smallStrong" numberOfLines={1}>
-          {t("common.rounds", { count })}
-        </Txt>
-        <CardsSeen />
-      </Touch>
+  const stacked = useCrowded();
+  const place = stacked ? styles.below : styles.beside;
+  const chips = (
+    <>
       {savingFails ? (
         <Chip
+          style={place}
           testID="not-saved"
           aria-live="assertive"
           label={t("storage.notSaved")}
@@ -78,6 +72,7 @@ export function TableHeader({
         />
       ) : (
         <Chip
+          style={place}
           testID="shoe-badge"
           label={t(incomplete ? "table.incomplete" : "table.noGaps")}
           tone={incomplete ? "gold" : "green"}
@@ -85,12 +80,32 @@ export function TableHeader({
         />
       )}
       <Chip
+        style={place}
         testID="open-rules"
         label={t(unconfirmed ? "table.unconfirmedRules" : "rules.title")}
         tone={unconfirmed ? "gold" : "neutral"}
         onPress={onRules}
       />
-    </TopBar>
+    </>
+  );
+  return (
+    <>
+      <TopBar onBack={onBack}>
+        <Touch
+          testID="open-rounds"
+          accessibilityHint={t("table.openRounds")}
+          onPress={onRounds}
+          style={styles.progress}
+        >
+          <Txt testID="rounds-recorded" variant="smallStrong" numberOfLines={1}>
+            {t("common.rounds", { count })}
+          </Txt>
+          <CardsSeen />
+        </Touch>
+        {!stacked && chips}
+      </TopBar>
+      {stacked && <View style={styles.chips}>{chips}</View>}
+    </>
   );
 }
 
@@ -98,9 +113,11 @@ const styles = StyleSheet.create({
   progress: { flex: 1, minHeight: TARGET, justifyContent: "center" },
   chip: {
     minWidth: TARGET,
-    maxWidth: "29%",
     minHeight: TARGET,
     marginStart: SPACE.xs,
     justifyContent: "center",
   },
+  beside: { maxWidth: "29%" },
+  below: { flexGrow: 1, flexShrink: 1 },
+  chips: { flexDirection: "row", paddingEnd: SPACE.xs },
 });

@@ -1,6 +1,5 @@
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useButtonStyles } from "@/components/ui/Button";
 import { QuickTap } from "@/components/ui/QuickTap";
 import { toast } from "@/components/ui/Toasts";
@@ -10,7 +9,7 @@ import { selectRoundView } from "@/state/records/roundView";
 import { selectUndoable, undo } from "@/state/records/steps";
 import { useSelectorAfterPaint } from "@/state/StoreProvider";
 import type { UndoAction } from "@/storage/schema";
-import { dockStyles } from "./DockButton";
+import { dockStyles, useDockShare } from "./DockButton";
 import { useRoundId } from "./roundContext";
 import type { BlockedWin } from "./sheets/BlockedWinSheet";
 
@@ -50,6 +49,7 @@ export function UndoButton({
 }) {
   const { t } = useTranslation();
   const buttons = useButtonStyles();
+  const width = useDockShare(5);
   const store = useAppStore();
   const roundId = useRoundId();
   const possible = useAppSelector((state) => !!selectUndoable(state, roundId));
@@ -76,7 +76,7 @@ export function UndoButton({
       testID="undo"
       disabled={!possible}
       onTap={undoStep}
-      style={[dockStyles.button, buttons.outlined, styles.undo]}
+      style={[dockStyles.button, buttons.outlined, width]}
     >
       <Txt variant="smallStrong" centered>
         {`${t("undo.button")} `}
@@ -85,5 +85,3 @@ export function UndoButton({
     </QuickTap>
   );
 }
-
-const styles = StyleSheet.create({ undo: { flexGrow: 5 } });

@@ -8,11 +8,11 @@ import {
   type TableRules,
 } from "@blackjack/rules";
 import type { TFunction } from "i18next";
+import { leftToRight } from "@/lib/isolate";
 
 type PlayAdvice = Extract<Advice, { state: "play" }>;
 
-const rangeText = (doubleOn: string) =>
-  `\u2066${doubleOn.replace("-", "–")}\u2069`;
+const rangeText = (doubleOn: string) => leftToRight(doubleOn.replace("-", "–"));
 
 export function handLabel({ kind, figure }: PlayAdvice["row"]): string {
   return kind === "pair"

@@ -30,7 +30,7 @@ export function NextDealTile({
   return (
     <Tile
       testID="move-next"
-      title={t("common.round", { number: view.round.number + 1 })}
+      title={t("card.nextDeal", { number: view.round.number + 1 })}
       detail={cardsText(ranksOf(dealFrom(view, card)))}
       onPress={view.round.result === null ? onFinishBefore : move}
     />

@@ -15,6 +15,7 @@ import { useVip } from "@/state/plan/useVip";
 import { saveResult } from "@/state/records/resultThunks";
 import type { CardEntry } from "@/storage/schema";
 import { RADIUS, SPACE } from "@/theme/tokens";
+import { useCrowded } from "@/theme/useTextScale";
 import { RESULT_TONES } from "../../common/tones";
 import { useProblemText } from "../../common/useProblemText";
 import { type BlockedWin, BlockedWinSheet } from "./BlockedWinSheet";
@@ -34,16 +35,21 @@ function ResultButton({
 }) {
   const { t } = useTranslation();
   const buttons = useButtonStyles();
+  const crowded = useCrowded();
   const word = t(`result.${result}`);
   return (
     <Touch
       testID={`result-${result}`}
       aria-label={`${word} ${amount}${suggested ? `. ${t("finish.suggested")}` : ""}`}
       onPress={onPress}
-      style={[styles.result, suggested ? buttons.main : buttons.outlined]}
+      style={[
+        styles.result,
+        crowded && styles.paired,
+        suggested ? buttons.main : buttons.outlined,
+      ]}
     >
       <Txt
-        variant={word.length > 10 ? "smallStrong" : "strong"}
+        variant={crowded || word.length > 10 ? "smallStrong" : "strong"}
         ink={suggested ? "onMain" : "neutral"}
         centered
       >
@@ -171,6 +177,7 @@ export function ResultSheet({
 
 const styles = StyleSheet.create({
   results: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },
+
   result: {
     flexGrow: 1,
     flexBasis: "30%",
@@ -178,4 +185,5 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: RADIUS.panel,
   },
+  paired: { flexBasis: "45%" },
 });

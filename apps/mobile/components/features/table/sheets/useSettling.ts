@@ -1,4 +1,9 @@
-import { type HandOutcome, netOf, outcomesOf } from "@blackjack/rules";
+import {
+  type HandOutcome,
+  MONEY_UNIT,
+  netOf,
+  outcomesOf,
+} from "@blackjack/rules";
 import { useState } from "react";
 import { useFormats } from "@/i18n/LanguageProvider";
 import { parseStake } from "@/lib/amount";
@@ -9,6 +14,8 @@ import { handsOf, ranksOf } from "@/state/records/roundView";
 import { selectStakeStands } from "@/state/records/savedStake";
 import type { CardEntry } from "@/storage/schema";
 import { useRound } from "../roundContext";
+
+const CENT = MONEY_UNIT / 100;
 
 /** The result sheet's form: the cards' suggestion, with the player's changes laid over it. */
 export function useSettling(nextDeal: CardEntry | undefined) {
@@ -35,6 +42,8 @@ export function useSettling(nextDeal: CardEntry | undefined) {
       stands && !changed ? round.stake : session.defaultStake * net.stakes,
     );
 
+  const stake = parseStake(stakeText, formats.locale);
+
   return {
     round,
     hands,
@@ -43,11 +52,18 @@ export function useSettling(nextDeal: CardEntry | undefined) {
     suggested: net.result,
     bjPayout: bjPayoutOf(view),
     stakeText,
-    stake: parseStake(stakeText, formats.locale),
+    stake,
     setStakeText: setTyped,
     setOutcome(index: number, outcome: HandOutcome) {
       setChanged({ ...changed, [index]: outcome });
-      setTyped(null);
+      // A typed stake tells this round's bet, which is netted afresh when it divides into whole cents.
+      const bet = (stake.value ?? Number.NaN) / net.stakes;
+      const { stakes } = netOf(
+        hands,
+        outcomes.map((each, at) => (at === index ? outcome : each)),
+      );
+      if (typed !== null && bet % CENT === 0)
+        setTyped(formats.editable(bet * stakes));
     },
   };
 }
