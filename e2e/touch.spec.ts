@@ -106,3 +106,22 @@ test("mistakes are mended: a rank, a row, a round and a missed shuffle", async (
   );
   await expect(player.at("history-session")).toHaveText([/3 rounds−20/]);
 });
+
+test("a long row shows its newest card in the frame that first draws it", async ({
+  page,
+  player,
+}) => {
+  await player.sitDown();
+  await player.deal("others", "2 3 4 5 6 7 8 9 10");
+  const firstDrawn = await page.evaluateHandle(() => {
+    const cards = () => document.querySelectorAll("[data-testid=card-others]");
+    const look = (resolve) =>
+      cards()[9]
+        ? resolve(cards()[9].getBoundingClientRect().right)
+        : requestAnimationFrame(() => look(resolve));
+    return { right: new Promise(look) };
+  });
+  await player.tap("key-others-K");
+  expect(await firstDrawn.evaluate(({ right }) => right)).toBeLessThan(360);
+  await expect(player.at("newest-others")).toBeInViewport({ ratio: 1 });
+});

@@ -1,7 +1,7 @@
 export const DECK_COUNTS = [6, 8] as const;
 export type Decks = (typeof DECK_COUNTS)[number];
 
-export const RULE_CHOICES = {
+const RULE_CHOICES = {
   h17: [false, true],
   das: [true, false],
   doubleOn: ["any", "9-11", "10-11"],

@@ -1,5 +1,5 @@
 import { RANKS, type Rank } from "@blackjack/rules";
-import { memo, useRef } from "react";
+import { memo, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Direction } from "@/components/ui/Direction";
@@ -22,6 +22,7 @@ type Strip = {
   row: RowName;
   onCard: OnCard;
   width: number;
+  showEnd: () => void;
   /** What a screen reader says of each rank in this row. */
   labels: ReadonlyMap<Rank, string>;
 };
@@ -52,10 +53,15 @@ const CardChip = memo(function CardChip({
   );
 });
 
-function Cards({ row, onCard, labels, width }: Strip) {
+function Cards({ row, onCard, labels, width, showEnd }: Strip) {
   const styles = useStyles();
   const cards = useRound(({ rows }) => rows[row]);
-  if (cards.length === 0)
+  const count = cards.length;
+  // A browser reports the scroller's new size only after painting the card out of view.
+  useLayoutEffect(() => {
+    if (process.env.EXPO_OS === "web" && count > 1) showEnd();
+  }, [count, showEnd]);
+  if (count === 0)
     return <View style={[styles.slot, { width: width - 2 * RING }]} />;
   return cards.map((card) => (
     <CardChip
@@ -107,6 +113,7 @@ export function CardStrip({ row, onCard }: { row: RowName; onCard: OnCard }) {
   );
   const width = CARD_WIDTH * useTextScale();
   const scroller = useRef<ScrollView>(null);
+  const showEnd = () => scroller.current?.scrollToEnd({ animated: false });
   return (
     <Direction dir="ltr" style={layout.fill}>
       <Pane>
@@ -115,11 +122,15 @@ export function CardStrip({ row, onCard }: { row: RowName; onCard: OnCard }) {
           horizontal
           contentContainerStyle={styles.cards}
           showsHorizontalScrollIndicator={false}
-          onContentSizeChange={() =>
-            scroller.current?.scrollToEnd({ animated: false })
-          }
+          onContentSizeChange={showEnd}
         >
-          <Cards row={row} onCard={onCard} labels={labels} width={width} />
+          <Cards
+            row={row}
+            onCard={onCard}
+            labels={labels}
+            width={width}
+            showEnd={showEnd}
+          />
           <NewestRing row={row} label={t("table.newest")} width={width} />
         </ScrollView>
       </Pane>
