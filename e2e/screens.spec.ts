@@ -115,3 +115,18 @@ test.describe("zoomed to 150%", () => {
     await expect(player.at("rounds-recorded")).toHaveText("1 round");
   });
 });
+
+test("a screen opened by its address has a way back to sign-in", async ({
+  page,
+  player,
+}) => {
+  const ways = { create: "back", email: "back", tutorial: "tutorial-exit" };
+  for (const [address, way] of Object.entries(ways)) {
+    await page.goto(`/${address}`);
+    await player.tap(way);
+    await expect(player.at("signin-guest")).toBeVisible();
+  }
+  await page.goto("/404.html");
+  await player.tap("signin-guest");
+  await expect(player.at("home-new-session")).toBeVisible();
+});

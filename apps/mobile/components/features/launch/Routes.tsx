@@ -1,4 +1,10 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import {
+  DarkTheme,
+  DefaultTheme,
+  Redirect,
+  Stack,
+  ThemeProvider,
+} from "expo-router";
 import type { ReactNode } from "react";
 import { useAppSelector } from "@/state/hooks";
 import { selectProfile } from "@/state/profile/selectors";
@@ -6,9 +12,10 @@ import { selectActiveSession } from "@/state/records/selectors";
 import { useSkin } from "@/theme/useSkin";
 import { useProfileLanguage } from "../settings/useProfileLanguage";
 
+/** Unguarded, so that "/" always leads somewhere. */
+const HOME = "(play)/index";
 const ENTRY = ["sign-in", "email", "create"];
 const PLAY = [
-  "index",
   "new-session",
   "new-rules",
   "history",
@@ -23,8 +30,15 @@ const PLAY = [
 const useSignedIn = () => useAppSelector((state) => !!selectProfile(state));
 
 /** A phone keeps a leaving screen mounted while it slides away, and it must show nothing of the profile. */
-function WhileSignedIn({ children }: { children: ReactNode }) {
-  return useSignedIn() && children;
+function WhileSignedIn({
+  name,
+  children,
+}: {
+  name: string;
+  children: ReactNode;
+}) {
+  if (useSignedIn()) return children;
+  return name === HOME && <Redirect href="/sign-in" />;
 }
 
 /** One stack for every screen: React passes through some 65 components for each navigator above a tapped key. */
@@ -42,12 +56,13 @@ export function Routes() {
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) =>
           route.name.startsWith("(play)") ? (
-            <WhileSignedIn>{children}</WhileSignedIn>
+            <WhileSignedIn name={route.name}>{children}</WhileSignedIn>
           ) : (
             children
           )
         }
       >
+        <Stack.Screen name={HOME} />
         <Stack.Protected guard={signedIn}>
           {PLAY.map((name) => (
             <Stack.Screen key={name} name={`(play)/${name}`} />
