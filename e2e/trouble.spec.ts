@@ -1,11 +1,11 @@
-import { databaseDigest } from "./support/databaseDigest";
+import { databaseDigest, POOL_HEADER } from "./support/databaseFile";
 import { expect, test as playing } from "./support/player";
 
 /** SQLite's header begins with a fixed text, and keeps `user_version` at byte 60. */
 const GARBLED = { position: 0, bytes: Array(16).fill(7) };
 const VERSION_99 = { position: 60, bytes: [0, 0, 0, 99] };
 /** The pool file's own header lies before the database. */
-const POOL_DIGEST = { position: 512 - 4096, bytes: Array(12).fill(7) };
+const POOL_DIGEST = { position: 512 - POOL_HEADER, bytes: Array(12).fill(7) };
 
 const test = playing.extend({
   disk: async ({ context, page, baseURL: origin }, use) => {

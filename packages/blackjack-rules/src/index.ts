@@ -26,7 +26,13 @@ export {
   type Result,
 } from "./payout";
 export { PIPS, type Pips, pipsLabel, pipsOf, RANKS, type Rank } from "./ranks";
-export { HAND_OUTCOMES, type HandOutcome, netOf, outcomesOf } from "./settle";
+export {
+  HAND_OUTCOMES,
+  type HandOutcome,
+  netOf,
+  outcomesOf,
+  stakedOn,
+} from "./settle";
 export { overdrawn, shoeSize, type Unseen, unseenIn } from "./shoe";
 export {
   DECK_COUNTS,

@@ -43,6 +43,13 @@ export function outcomesOf(
   });
 }
 
+const stakesOn = ({ doubled }: Hand) => (doubled ? 2 : 1);
+
+/** All that is on the hands, as a multiple of the first stake. */
+export function stakedOn(hands: readonly Hand[]): number {
+  return hands.reduce((sum, hand) => sum + stakesOn(hand), 0);
+}
+
 /**
  * Nets the hands into one result and a multiple of the first stake. While a
  * hand is undecided there is no result, and the multiple is all that was staked.
@@ -51,15 +58,13 @@ export function netOf(
   hands: readonly Hand[],
   outcomes: readonly (HandOutcome | null)[],
 ): { result: Result | null; stakes: number } {
-  let staked = 0;
-  let net = 0;
-  hands.forEach(({ doubled }, index) => {
-    const stakes = doubled ? 2 : 1;
-    staked += stakes;
-    net += stakes * DIRECTION[outcomes[index] ?? "push"];
-  });
-  if (outcomes.includes(null)) return { result: null, stakes: staked };
+  if (outcomes.includes(null)) return { result: null, stakes: stakedOn(hands) };
   if (outcomes[0] === "blackjack") return { result: "blackjack", stakes: 1 };
+  const net = hands.reduce(
+    (sum, hand, index) =>
+      sum + stakesOn(hand) * DIRECTION[outcomes[index] ?? "push"],
+    0,
+  );
   if (net === 0) return { result: "push", stakes: 1 };
   return { result: net > 0 ? "win" : "loss", stakes: Math.abs(net) };
 }

@@ -15,6 +15,13 @@ export const layout = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: SPACE.s },
   stack: { gap: SPACE.s },
   fill: { flex: 1 },
+  middle: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.m,
+    padding: SPACE.l,
+  },
 });
 
 export const usePanelStyles = themed((skin) => ({

@@ -24,6 +24,7 @@ export function Txt({
   ink = "neutral",
   figure,
   centered,
+  nested,
   style,
   ...rest
 }: TextProps & {
@@ -32,6 +33,8 @@ export function Txt({
   /** Ranks and counts, which keep League Spartan in every language. */
   figure?: boolean;
   centered?: boolean;
+  /** Inside another Txt, which has already moved the line down. */
+  nested?: boolean;
 }) {
   const words = useWords();
   const figures = useFigures();
@@ -44,6 +47,7 @@ export function Txt({
         (figure ? figures : words)[variant],
         inks[ink],
         centered ? aligns.center : aligns.start,
+        nested && aligns.nested,
         style,
       ]}
     />
@@ -73,6 +77,7 @@ const useInks = themed(
   }),
 );
 const useAligns = themed((skin) => ({
+  nested: { top: 0 },
   center: { textAlign: "center" },
   // A phone reads "left" as the start of the line; a browser takes it literally.
   start: {

@@ -1,4 +1,4 @@
-import { netOf, outcomesOf } from "@blackjack/rules";
+import { netOf, outcomesOf, stakedOn } from "@blackjack/rules";
 import type { State } from "../makeStore";
 import { ranksOf, selectRoundView } from "./roundView";
 
@@ -26,8 +26,7 @@ export function selectStakeStands(state: State, roundId: string): boolean {
   );
   if (round.result === null) return false;
   const stakes = round.stake / session.defaultStake;
-  const staked = hands.length + hands.filter(({ doubled }) => doubled).length;
-  if (!Number.isInteger(stakes) || stakes > staked) return true;
+  if (!Number.isInteger(stakes) || stakes > stakedOn(hands)) return true;
   if (round.result === "unresolved" && !round.claimed) return false;
   const { result } = netOf(
     hands,

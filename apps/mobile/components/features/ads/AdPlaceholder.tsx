@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { Dock, Page } from "@/components/layout/Page";
 import { Button } from "@/components/ui/Button";
 import { useEchoShield } from "@/components/ui/EchoShield";
+import { layout } from "@/components/ui/Panel";
 import { IconTile } from "@/components/ui/Tile";
 import { Txt } from "@/components/ui/Txt";
 import { useModal } from "@/components/ui/useModal";
 import type { LocalAds, ShowingAd } from "@/services/ads";
-import { SPACE } from "@/theme/tokens";
 
 function Showing({ ad }: { ad: ShowingAd }) {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ function Showing({ ad }: { ad: ShowingAd }) {
       style={styles.overlay}
     >
       <Page>
-        <View style={styles.middle}>
+        <View style={layout.middle}>
           <IconTile icon="tv" tone="purple" />
           <Txt variant="title" centered>
             {t("ad.title")}
@@ -62,11 +62,4 @@ export function AdPlaceholder({ ads }: { ads: LocalAds }) {
 
 const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, outlineWidth: 0 },
-  middle: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACE.m,
-    padding: SPACE.l,
-  },
 });

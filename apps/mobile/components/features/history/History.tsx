@@ -55,7 +55,7 @@ function SessionRow({ session }: { session: Session }) {
 function NoSessions() {
   const { t } = useTranslation();
   return (
-    <View style={styles.none}>
+    <View style={layout.middle}>
       <IconTile icon="clock" tone="blue" />
       <Txt ink="muted" centered>
         {t("history.empty")}
@@ -94,12 +94,5 @@ export function History() {
 
 const styles = StyleSheet.create({
   row: { gap: 0, paddingVertical: SPACE.s },
-  none: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACE.m,
-    padding: SPACE.l,
-  },
   totals: { alignItems: "flex-end", gap: 2 },
 });

@@ -11,6 +11,7 @@ import { leftToRight } from "@/lib/isolate";
 import type { RoundLine } from "@/storage/history";
 import { SPACE, TARGET } from "@/theme/tokens";
 import { RESULT_TONES } from "../common/tones";
+import { useResultWords } from "../common/useResultWords";
 
 const ranksText = (ranks: string) =>
   leftToRight(ranks.replaceAll("|", " / ") || "–");
@@ -18,14 +19,14 @@ const ranksText = (ranks: string) =>
 export function RoundRow({ round }: { round: RoundLine }) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const words = useResultWords();
   const { id, number, result, payout, claimed } = round;
-  const word = t(`result.${result}`);
   const open = (params = {}) =>
     router.navigate({ pathname: "/round", params: { id, ...params } });
   const facts = [
     t("common.shoe", { number: round.shoe }),
     `${t("common.stake")} ${formats.money(round.stake)}`,
-    claimed && t("finish.claimed", { result: t(`result.${claimed}`) }),
+    claimed && words.claim(claimed),
   ];
   return (
     <Panel style={styles.panel}>
@@ -36,7 +37,7 @@ export function RoundRow({ round }: { round: RoundLine }) {
           </Txt>
           <Tag
             tone={RESULT_TONES[result]}
-            label={payout === null ? word : `${word} ${formats.change(payout)}`}
+            label={words.headline(result, payout)}
           />
         </Line>
         <Txt variant="small">{`${t("row.dealer")} ${ranksText(round.dealer)} · ${t("row.me")} ${ranksText(round.me)}`}</Txt>

@@ -80,12 +80,7 @@ function ActiveSession({ session }: { session: Session }) {
         </View>
       </Line>
       <Txt variant="small" ink="feltMuted">
-        <Txt
-          testID="home-unresolved"
-          variant="small"
-          ink="feltText"
-          style={styles.inline}
-        >
+        <Txt testID="home-unresolved" variant="small" ink="feltText" nested>
           {t("common.unresolved", { count: session.unresolvedCount })}
         </Txt>
         {` · ${t("common.rounds", { count: session.roundCount })}`}
@@ -134,7 +129,6 @@ const useStyles = themed((skin) => ({
     flexWrap: "wrap",
     marginTop: SPACE.s,
   },
-  inline: { top: 0 },
   progress: { minHeight: 28, gap: SPACE.xs },
   track: { height: 4, borderRadius: 2, backgroundColor: skin.feltTrack },
   filled: { height: 4, borderRadius: 2, backgroundColor: skin.feltProgress },

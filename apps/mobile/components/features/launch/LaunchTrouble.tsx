@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Page, Scroller } from "@/components/layout/Page";
 import { Button } from "@/components/ui/Button";
 import { Note } from "@/components/ui/Note";
+import { layout } from "@/components/ui/Panel";
 import { IconTile } from "@/components/ui/Tile";
 import { Txt } from "@/components/ui/Txt";
 import { setRecordsAside } from "@/storage/openVault";
-import { SPACE } from "@/theme/tokens";
 import type { Trouble } from "./launch";
 
 export function LaunchTrouble({
@@ -54,7 +54,7 @@ export function LaunchTrouble({
   return (
     <Page>
       <Scroller dock={trouble === "damaged" && choices}>
-        <View testID={`trouble-${trouble}`} role="alert" style={styles.middle}>
+        <View testID={`trouble-${trouble}`} role="alert" style={layout.middle}>
           <IconTile
             icon={trouble === "otherTab" ? "copy" : "alert-triangle"}
             tone="gold"
@@ -70,12 +70,3 @@ export function LaunchTrouble({
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  middle: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACE.m,
-  },
-});

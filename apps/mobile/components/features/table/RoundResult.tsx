@@ -10,6 +10,7 @@ import type { Round } from "@/storage/schema";
 import { SPACE } from "@/theme/tokens";
 import { useSkin } from "@/theme/useSkin";
 import { RESULT_TONES } from "../common/tones";
+import { useResultWords } from "../common/useResultWords";
 import { adviceStyles } from "./AdvicePanel";
 import { useRound } from "./roundContext";
 
@@ -22,20 +23,18 @@ export function RoundResult({
 }) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const words = useResultWords();
   const tints = useTints();
   const { tones } = useSkin();
   const session = useRound((view) => view.session);
   if (!round.result) return null;
 
   const tone = RESULT_TONES[round.result];
-  const word = t(`result.${round.result}`);
-  const headline =
-    round.payout === null ? word : `${word} ${formats.change(round.payout)}`;
+  const headline = words.headline(round.result, round.payout);
   const aboutRound = [
     t("common.round", { number: round.number }),
     round.creditSpent && t("finish.creditSpent"),
-    round.claimed &&
-      t("finish.claimed", { result: t(`result.${round.claimed}`) }),
+    round.claimed && words.claim(round.claimed),
   ];
   const aboutSession = [
     t("finish.balance", { amount: formats.money(balanceOf(session)) }),

@@ -24,10 +24,10 @@ export function HandSummary({
     <View style={layout.fill}>
       <Label>{name}</Label>
       <Txt figure>
-        <Txt variant="strong" figure style={styles.inline}>
+        <Txt variant="strong" figure nested>
           {totalText(cards)}
         </Txt>
-        <Txt variant="small" ink="muted" figure style={styles.inline}>
+        <Txt variant="small" ink="muted" figure nested>
           {cards.length > 0 && `   ${cardsText(cards)}`}
         </Txt>
       </Txt>
@@ -74,6 +74,5 @@ export function HandOutcomes({
 }
 
 const styles = StyleSheet.create({
-  inline: { top: 0 },
   choice: { minWidth: "64%", maxWidth: "78%" },
 });

@@ -18,6 +18,7 @@ import { RADIUS, SPACE } from "@/theme/tokens";
 import { useCrowded } from "@/theme/useTextScale";
 import { RESULT_TONES } from "../../common/tones";
 import { useProblemText } from "../../common/useProblemText";
+import { useResultWords } from "../../common/useResultWords";
 import { type BlockedWin, BlockedWinSheet } from "./BlockedWinSheet";
 import { HandOutcomes, HandSummary } from "./HandOutcomes";
 import { useSettling } from "./useSettling";
@@ -82,6 +83,7 @@ export function ResultSheet({
   const formats = useFormats();
   const dispatch = useAppDispatch();
   const problemText = useProblemText();
+  const words = useResultWords();
   const vip = useVip();
   const credits = useAppSelector((state) => selectPlan(state).credits);
   const form = useSettling(nextDeal);
@@ -155,7 +157,7 @@ export function ResultSheet({
     >
       {round.claimed && (
         <Txt testID="claimed" variant="small" ink="gold">
-          {t("finish.claimed", { result: t(`result.${round.claimed}`) })}
+          {words.claim(round.claimed)}
         </Txt>
       )}
       <Line>
@@ -177,7 +179,6 @@ export function ResultSheet({
 
 const styles = StyleSheet.create({
   results: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },
-
   result: {
     flexGrow: 1,
     flexBasis: "30%",
