@@ -20,7 +20,11 @@ export function formatsFor(locale: string, rightToLeft: boolean) {
     lazily(() => new Intl.NumberFormat(locale, options));
   const dates = (options: Intl.DateTimeFormatOptions) =>
     lazily(() => new Intl.DateTimeFormat(locale, options));
-  const grouped = numbers({ maximumFractionDigits: 3 });
+  const grouped = numbers({});
+  const fractional = numbers({
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 3,
+  });
   const ungrouped = numbers({ useGrouping: false });
   const percent = numbers({
     style: "percent",
@@ -33,7 +37,8 @@ export function formatsFor(locale: string, rightToLeft: boolean) {
   // Hermes on iOS has no signDisplay. The isolate keeps a sign on the left of its digits.
   function signed(amount: Money, plus: string) {
     const sign = amount < 0 ? "−" : amount > 0 ? plus : "";
-    const text = sign + spaced(grouped().format(Math.abs(amount) / MONEY_UNIT));
+    const digits = amount % MONEY_UNIT === 0 ? grouped() : fractional();
+    const text = sign + spaced(digits.format(Math.abs(amount) / MONEY_UNIT));
     return rightToLeft ? leftToRight(text) : text;
   }
 
