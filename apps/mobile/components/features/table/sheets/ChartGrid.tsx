@@ -87,6 +87,7 @@ export function ChartGrid({
           ink={marked ? "onMain" : PLAY_TONES[play]}
           figure
           centered
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
           {PLAY_LETTERS[play] +
             (fallback ? PLAY_LETTERS[fallback].toLowerCase() : "")}
@@ -110,6 +111,7 @@ export function ChartGrid({
         ink={lit ? "neutral" : "muted"}
         figure
         centered
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
       >
         {text}
       </Txt>
@@ -149,6 +151,8 @@ export function ChartGrid({
 
 const CELL_HEIGHT = 22;
 const GAP = 2;
+/** Beyond this, eleven columns no longer hold "Dh" or "10" on one line. */
+const MAX_TEXT_SCALE = 1.3;
 
 const useStyles = themed((skin) => ({
   grid: {
