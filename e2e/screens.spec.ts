@@ -70,6 +70,40 @@ test("an empty History leads to the form, whose refusal goes to the wrong field"
   await expect(player.at("field-stake")).toBeFocused();
 });
 
+test("History marks only the active session", async ({ player }) => {
+  await player.sitDown({ name: "Monday" });
+  await player.tap("back");
+  await player.startSession({ name: "Tuesday" });
+  await player.tap("back", "home-history");
+  await expect(player.at("history-session")).toHaveText([
+    /^TuesdayActive/,
+    /^Monday(?!Active)/,
+  ]);
+});
+
+test("the credits badge leads to a refill once a credit is spent", async ({
+  player,
+}) => {
+  await player.sitDown();
+  await player.finish("win");
+  await player.tap("back", "home-credits", "refill-credits");
+  await expect(player.at("paywall-status")).toContainText("3 credits");
+  await expect(player.at("refill-credits")).toBeHidden();
+});
+
+test("Help's support links open their sites", async ({ page, player }) => {
+  await player.tap("signin-guest", "home-help");
+  await page.evaluate(() => {
+    window.opened = [];
+    window.open = (address) => window.opened.push(address);
+  });
+  for (const link of await page.getByRole("link").all()) await link.tap();
+  expect(await page.evaluate(() => window.opened)).toEqual([
+    "https://gamblingtherapy.org/",
+    "https://gamblersanonymous.org/",
+  ]);
+});
+
 test("a huge balance stays on one line", async ({ player }) => {
   const lines = (node) =>
     Math.round(

@@ -107,6 +107,28 @@ test("mistakes are mended: a rank, a row, a round and a missed shuffle", async (
   await expect(player.at("history-session")).toHaveText([/3 rounds−20/]);
 });
 
+test("a New shoe tapped a round late is moved back", async ({ player }) => {
+  await player.sitDown();
+  for (const ranks of ["2 3", "4 5 6"]) {
+    await player.deal("me", ranks);
+    await player.finish("loss");
+  }
+  await player.tap(
+    "new-shoe",
+    "confirm",
+    "key-me-7",
+    "rounds-recorded",
+    "history-round",
+  );
+  await expect(player.at("shoe-started-earlier")).toHaveText(
+    "Shoe 2 started here",
+  );
+  await player.tap("shoe-started-earlier");
+  await expect(player.at("round-shoe")).toHaveText("Shoe 2");
+  await player.tap("back", "back");
+  await expect(player.at("cards-seen")).toHaveText("4 / 312 seen");
+});
+
 test("a long row shows its newest card in the frame that first draws it", async ({
   page,
   player,

@@ -1,10 +1,21 @@
 import { type Decks, overdrawn, pipsLabel, type Rank } from "@blackjack/rules";
+import type { Shoe } from "@/storage/schema";
 import type { Edges } from "../edges";
-import type { Thunk } from "../makeStore";
+import type { State, Thunk } from "../makeStore";
 import { put, set } from "./edits";
 import { freshShoe } from "./fresh";
-import { OPEN_ROUND, type RoundView, selectRoundView } from "./roundView";
-import { type Attempt, takeStep } from "./steps";
+import {
+  OPEN_ROUND,
+  type RoundView,
+  ranksOf,
+  selectRoundView,
+} from "./roundView";
+import { type Attempt, type Refusal, takeStep } from "./steps";
+
+function refusalOf(decks: Decks, seen: readonly Rank[]): Refusal | undefined {
+  const pips = overdrawn(decks, seen);
+  if (pips) return { code: "overdrawn", rank: pipsLabel(pips) as Rank };
+}
 
 export function nextShoe(edges: Edges, { shoe, session }: RoundView) {
   const next = freshShoe(edges, session.id, shoe.index + 1, shoe.decks);
@@ -25,28 +36,62 @@ export function canStartShoeAt({
   return shoe.closedAt === null && shoeRounds[0] !== round;
 }
 
+const roundsFrom = ({ round, shoeRounds }: RoundView) =>
+  shoeRounds.filter(({ number }) => number >= round.number);
+
+const movesTo = (shoe: Shoe, view: RoundView) =>
+  roundsFrom(view).map(({ id }) => set("rounds", id, { shoeId: shoe.id }));
+
 /** Puts this round of the open shoe, and every later one, in a new shoe. */
 export const startShoeAt =
   (roundId: string): Thunk =>
   (dispatch, getState, edges) => {
     const view = selectRoundView(getState(), roundId);
-    const { round, shoe, shoeRounds } = view;
+    const { round, shoe } = view;
     const edits =
       round.result === null && round.shuffleAfter
         ? [set("rounds", round.id, { shuffleAfter: false })]
         : [];
     if (canStartShoeAt(view)) {
       const { next, edits: shuffle } = nextShoe(edges, view);
-      const moved = shoeRounds.filter(({ number }) => number >= round.number);
-      edits.push(
-        ...shuffle,
-        ...moved.map(({ id }) => set("rounds", id, { shoeId: next.id })),
-      );
+      edits.push(...shuffle, ...movesTo(next, view));
     } else if (round.result === null && shoe.missedCards) {
       // A shoe with no earlier round is new already, but for this mark.
       edits.push(set("shoes", shoe.id, { missedCards: false }));
     }
     if (edits.length > 0) dispatch(takeStep("newShoe", view, edits));
+  };
+
+/** The open shoe, if it could have begun with this round of the shoe before it. */
+export function selectLateShoe(state: State, roundId: string) {
+  const { round, shoe, shoeRounds } = selectRoundView(state, roundId);
+  if (shoeRounds[0] === round) return;
+  return state.records.shoes.find(
+    ({ sessionId, index, closedAt }) =>
+      sessionId === shoe.sessionId &&
+      index === shoe.index + 1 &&
+      closedAt === null,
+  );
+}
+
+/** Puts this round of the previous shoe, and every later one, in the open shoe. */
+export const moveShoeStartTo =
+  (roundId: string): Attempt =>
+  (dispatch, getState) => {
+    const state = getState();
+    const late = selectLateShoe(state, roundId);
+    if (!late) return;
+    const view = selectRoundView(state, roundId);
+    const moved = new Set(roundsFrom(view).map(({ id }) => id));
+    const cards = state.records.cards.filter(
+      (card) => moved.has(card.roundId) && !card.deleted,
+    );
+    return (
+      refusalOf(late.decks, [
+        ...selectRoundView(state, OPEN_ROUND).seen,
+        ...ranksOf(cards),
+      ]) ?? dispatch(takeStep("newShoe", view, movesTo(late, view)))
+    );
   };
 
 export const shuffleAfterRound =
@@ -66,13 +111,14 @@ export const changeDecks =
   (dispatch, getState) => {
     const view = selectRoundView(getState(), OPEN_ROUND);
     if (view.shoe.decks === decks) return;
-    const pips = overdrawn(decks, view.seen);
-    if (pips) return { code: "overdrawn", rank: pipsLabel(pips) as Rank };
-    return dispatch(
-      takeStep("decks", view, [
-        set("shoes", view.shoe.id, { decks }),
-        set("ruleSets", view.rules.id, { decks }),
-      ]),
+    return (
+      refusalOf(decks, view.seen) ??
+      dispatch(
+        takeStep("decks", view, [
+          set("shoes", view.shoe.id, { decks }),
+          set("ruleSets", view.rules.id, { decks }),
+        ]),
+      )
     );
   };
 

@@ -22,6 +22,7 @@ import { OPEN_ROUND } from "@/state/records/roundView";
 import { changeRules } from "@/state/records/sessionThunks";
 import {
   changeDecks,
+  moveShoeStartTo,
   shuffleAfterRound,
   startShoeAt,
   toggleMissedCards,
@@ -62,6 +63,18 @@ const STEPS = {
   result: (phone, { id, result, stake }) => phone.save(id, result, stake),
   win: (phone, { id }) => phone.save(id, "win"),
   newShoe: (phone, { id }) => phone.run(startShoeAt(id)),
+  lateShoe(phone, { n }) {
+    const { shoe } = phone.view();
+    const earlier = phone
+      .records()
+      .rounds.filter(
+        ({ sessionId, shoeId }) =>
+          sessionId === shoe.sessionId && shoeId !== shoe.id,
+      )
+      .sort((a, b) => b.number - a.number);
+    const round = earlier[n % 2];
+    return round && phone.run(moveShoeStartTo(round.id));
+  },
   shuffleAfter: (phone, { n }) => phone.run(shuffleAfterRound(n % 2 === 0)),
   decks: (phone, { n }) => phone.run(changeDecks(pick([6, 8], n))),
   missedCards: (phone) => phone.run(toggleMissedCards()),

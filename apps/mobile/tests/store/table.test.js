@@ -13,6 +13,8 @@ import { OPEN_ROUND } from "@/state/records/roundView";
 import { changeRules } from "@/state/records/sessionThunks";
 import {
   changeDecks,
+  moveShoeStartTo,
+  selectLateShoe,
   shuffleAfterRound,
   startShoeAt,
 } from "@/state/records/shoeThunks";
@@ -194,6 +196,52 @@ describe("a deal entered in the round before it", () => {
     expect(canStartDealAt(phone.view(id), first)).toBe(false);
     phone.run(moveDeal(first));
     expect(phone.view().seen).toEqual([]);
+  });
+});
+
+describe("New shoe tapped late", () => {
+  const play = (ranks) => {
+    phone.deal("me", ranks);
+    return phone.finish("loss");
+  };
+  const newShoe = () => phone.run(startShoeAt(OPEN_ROUND));
+
+  test("moves the shoe's start back in one step, which outlasts a restart", async () => {
+    const [first, second] = [play("2 3"), play("4 5"), play("6 7")];
+    newShoe();
+    phone.deal("me", "8");
+    const before = await phone.stored();
+    phone.run(moveShoeStartTo(second));
+    phone.run(moveShoeStartTo(second));
+    await phone.restart();
+    expect(phone.view().shoe.index).toBe(2);
+    expect(phone.view().seen.sort()).toEqual(["4", "5", "6", "7", "8"]);
+    expect(phone.view(first).seen.sort()).toEqual(["2", "3"]);
+    phone.undo();
+    expect(await phone.stored()).toEqual(before);
+  });
+
+  test("is refused, naming the rank, if the open shoe can't hold the cards", () => {
+    play("2 3");
+    const id = play("A A");
+    newShoe();
+    phone.deal("others", "A ".repeat(23));
+    const before = phone.records();
+    expect(phone.run(moveShoeStartTo(id))).toEqual({
+      code: "overdrawn",
+      rank: "A",
+    });
+    expect(phone.records()).toEqual(before);
+  });
+
+  test("never empties a shoe, or reaches past the previous one", () => {
+    const [first, second] = [play("2 3"), play("4 5")];
+    newShoe();
+    expect(selectLateShoe(phone.state(), first)).toBeUndefined();
+    expect(selectLateShoe(phone.state(), second)).toMatchObject({ index: 2 });
+    play("6 7");
+    newShoe();
+    expect(selectLateShoe(phone.state(), second)).toBeUndefined();
   });
 });
 

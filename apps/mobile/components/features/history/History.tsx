@@ -29,9 +29,18 @@ function SessionRow({ session }: { session: Session }) {
       onPress={() => router.navigate({ pathname: "/session", params: { id } })}
       style={[panel, styles.row]}
     >
-      <Txt variant="strong" numberOfLines={2}>
-        {name}
-      </Txt>
+      <Line>
+        <Txt variant="strong" numberOfLines={2} style={layout.fill}>
+          {name}
+        </Txt>
+        {session.status === "active" && (
+          <Tag
+            testID="history-active"
+            tone="purple"
+            label={t("history.active")}
+          />
+        )}
+      </Line>
       <Line>
         <Txt
           variant="small"

@@ -1,3 +1,4 @@
+import { FULL_CREDITS } from "@blackjack/rules";
 import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +10,7 @@ import { Line, layout } from "@/components/ui/Panel";
 import { IconTile } from "@/components/ui/Tile";
 import { Txt } from "@/components/ui/Txt";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
+import { selectPlan } from "@/state/plan/selectors";
 import {
   type BillingOutcome,
   buyPlan,
@@ -16,6 +18,7 @@ import {
   restorePlan,
 } from "@/state/plan/thunks";
 import type { PlanId } from "@/storage/schema";
+import { RewardedAdButton } from "../ads/RewardedAdButton";
 import { goBack } from "../common/goBack";
 import { Pending } from "../common/Pending";
 import { Screen } from "../common/Screen";
@@ -35,6 +38,7 @@ export function Paywall() {
   const status = usePlanStatus();
   const plans = useLoaded(loadPlans);
   const busy = useAppSelector((state) => state.status.busy);
+  const credits = useAppSelector((state) => selectPlan(state).credits);
   const [asked, setAsked] = useState<PlanId | "restore" | null>(null);
   const [problem, setProblem] = useState<Exclude<
     BillingOutcome,
@@ -105,6 +109,9 @@ export function Paywall() {
             variant="smallStrong"
             ink="purple"
           >{`${t("settings.plan")}: ${status.title} · ${status.detail}`}</Txt>
+        )}
+        {!status.vip && credits < FULL_CREDITS && (
+          <RewardedAdButton testID="refill-credits" />
         )}
         {BENEFITS.map(({ name, icon }) => (
           <Line key={name}>

@@ -1,13 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Tag } from "@/components/ui/Tag";
-import { useAppDispatch } from "@/state/hooks";
-import { canStartShoeAt, startShoeAt } from "@/state/records/shoeThunks";
 import { Screen } from "../common/Screen";
 import { Board } from "./Board";
 import { DockButton } from "./DockButton";
 import { RoundResult } from "./RoundResult";
 import { useRound } from "./roundContext";
+import { ShoeStartButton } from "./ShoeStartButton";
 import {
   type OpenSheet,
   type TableLinks,
@@ -24,15 +23,10 @@ export function RoundEditor({
   resolving: boolean;
 }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [sheet, open] = useState<OpenSheet | null>(
     resolving ? { kind: "result" } : null,
   );
-  const { round, shoe, canStartShoe } = useRound((view) => ({
-    round: view.round,
-    shoe: view.shoe,
-    canStartShoe: canStartShoeAt(view),
-  }));
+  const { round, shoe } = useRound(({ round, shoe }) => ({ round, shoe }));
   const openResult = () => open({ kind: "result" });
 
   return (
@@ -64,15 +58,7 @@ export function RoundEditor({
               )}
               onPress={openResult}
             />
-            {shoe.closedAt === null && (
-              <DockButton
-                testID="shoe-started-here"
-                share={6}
-                disabled={!canStartShoe}
-                label={t("shoe.startedHere")}
-                onPress={() => dispatch(startShoeAt(round.id))}
-              />
-            )}
+            <ShoeStartButton />
           </>
         }
       />

@@ -1,22 +1,15 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { FormError } from "@/components/ui/Note";
 import { Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { selectPlan } from "@/state/plan/selectors";
-import { watchRewardedAd } from "@/state/plan/thunks";
 import { useVip } from "@/state/plan/useVip";
 import { type Settlement, saveResult } from "@/state/records/resultThunks";
+import { RewardedAdButton } from "../../ads/RewardedAdButton";
 
 export type BlockedWin = Settlement & { roundId: string };
-
-const PROBLEMS = {
-  skipped: "blocked.skipped",
-  failed: "blocked.failed",
-  offline: "common.offline",
-} as const;
 
 /** The three ways out. It closes by itself once the win can be paid for, and the player then saves it. */
 export function BlockedWinSheet({
@@ -32,18 +25,12 @@ export function BlockedWinSheet({
 }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [problem, setProblem] = useState<keyof typeof PROBLEMS | null>(null);
   const hasCredits = useAppSelector((state) => selectPlan(state).credits > 0);
   const payable = useVip() || hasCredits;
 
   useEffect(() => {
     if (payable) onClose();
   }, [payable, onClose]);
-
-  async function watchAd() {
-    const outcome = await dispatch(watchRewardedAd());
-    if (outcome !== "completed" && outcome !== "busy") setProblem(outcome);
-  }
 
   function saveUnresolved() {
     const { roundId, result: claimed, ...rest } = win;
@@ -57,12 +44,7 @@ export function BlockedWinSheet({
       onClose={onClose}
       footer={
         <>
-          <Button
-            testID="watch-ad"
-            icon="play-circle"
-            label={t("blocked.watchAd")}
-            onPress={watchAd}
-          />
+          <RewardedAdButton testID="watch-ad" />
           <Button
             testID="open-paywall"
             icon="star"
@@ -79,7 +61,6 @@ export function BlockedWinSheet({
       }
     >
       <Txt>{t("blocked.body")}</Txt>
-      <FormError text={problem && t(PROBLEMS[problem])} />
     </Sheet>
   );
 }
