@@ -67,4 +67,20 @@ for (const code of CODES)
       ];
       expect(ace.x).toBeLessThan(seven.x);
     });
+
+    test("the round editor fits 360 × 616", async ({ page, player }) => {
+      await player.sitDown();
+      await player.finish("push", "push");
+      await player.tap(
+        "new-shoe",
+        "confirm",
+        "rounds-recorded",
+        "history-round",
+      );
+      await expect(player.at("shoe-started-earlier")).toBeVisible();
+      expect(await page.evaluate(misfits)).toEqual([]);
+      await player.tap("shoe-started-earlier");
+      await expect(player.at("shoe-started-here")).toBeVisible();
+      expect(await page.evaluate(misfits)).toEqual([]);
+    });
   });

@@ -68,6 +68,24 @@ test("a double tap on Win saves once and hits nothing beneath", async ({
   await expect(player.at("cards-seen")).toHaveText("1 / 312 seen");
 });
 
+test("a double tap on the Paywall's ad doesn't skip it", async ({
+  page,
+  player,
+}) => {
+  await player.sitDown();
+  await player.finish("win");
+  await player.tap("bust");
+  const { centre, tapAt } = await fingersOn(page, player);
+  const refill = await centre("refill-credits");
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await tapAt(refill);
+  await expect(player.at("ad-skip")).toBeVisible();
+  await tapAt(refill);
+  await page.clock.resume();
+  await expect(player.at("paywall-status")).toContainText("3 credits");
+});
+
 test("mistakes are mended: a rank, a row, a round and a missed shuffle", async ({
   player,
 }) => {

@@ -95,6 +95,9 @@ export function Paywall() {
               label={t("paywall.restore")}
               {...stateOf("restore")}
             />
+            {!status.vip && credits < FULL_CREDITS && (
+              <RewardedAdButton testID="refill-credits" />
+            )}
           </>
         }
       >
@@ -109,9 +112,6 @@ export function Paywall() {
             variant="smallStrong"
             ink="purple"
           >{`${t("settings.plan")}: ${status.title} · ${status.detail}`}</Txt>
-        )}
-        {!status.vip && credits < FULL_CREDITS && (
-          <RewardedAdButton testID="refill-credits" />
         )}
         {BENEFITS.map(({ name, icon }) => (
           <Line key={name}>
