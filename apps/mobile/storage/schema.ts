@@ -1,5 +1,6 @@
 import type {
   Decks,
+  HandOutcome,
   Money,
   Rank,
   Result,
@@ -86,6 +87,10 @@ export type Round = {
   shoeId: string;
   number: number;
   stake: Money;
+  /** How many first stakes were netted into `stake`. Null when that isn't known. */
+  nettedStakes: number | null;
+  /** For each hand, the outcome that the player set in place of the cards'. Empty when none was set. */
+  chosenOutcomes: (HandOutcome | null)[];
   /** Null while the round is being played. */
   result: Result | null;
   /** The win that the player asked for when it was saved as unresolved. */

@@ -7,7 +7,7 @@ import type { Edit } from "./schema";
 
 // biome-ignore format: one list
 const BOOLEAN_COLUMNS = ["vip", "h17", "das", "surrender", "rsa", "missedCards", "creditSpent", "shuffleAfter", "deleted"];
-const JSON_COLUMNS = ["confirmed", "doubled", "payload"];
+const JSON_COLUMNS = ["confirmed", "doubled", "chosenOutcomes", "payload"];
 
 export type Select = <T>(
   sql: string,

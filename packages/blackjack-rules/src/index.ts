@@ -31,7 +31,7 @@ export {
   type HandOutcome,
   netOf,
   outcomesOf,
-  stakedOn,
+  renetted,
 } from "./settle";
 export { overdrawn, shoeSize, type Unseen, unseenIn } from "./shoe";
 export {

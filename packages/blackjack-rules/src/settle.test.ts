@@ -1,4 +1,4 @@
-import { FIRST_RULES, netOf, outcomesOf, payoutOf } from "./index";
+import { FIRST_RULES, netOf, outcomesOf, payoutOf, renetted } from "./index";
 
 test.each([
   ["10 9", "10 8", {}, "win", 1],
@@ -32,6 +32,18 @@ test.each([
       ...rules,
     });
     expect(netOf(hands, outcomes)).toEqual({ result, stakes });
+  },
+);
+
+test.each([
+  [50_000, 2, 1, 25_000],
+  [12_500, 1, 3, 37_500],
+  [70_000, 3, 2, 70_000],
+  [10_010, 2, 1, 10_010],
+])(
+  "%d thousandths on %d stakes, netted to %d, are %d",
+  (amount, from, to, netted) => {
+    expect(renetted(amount, from, to)).toBe(netted);
   },
 );
 

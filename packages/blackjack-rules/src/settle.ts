@@ -1,11 +1,13 @@
 import type { Hand } from "./hands";
-import type { Result } from "./payout";
+import { MONEY_UNIT, type Money, type Result } from "./payout";
 import type { Rank } from "./ranks";
 import type { TableRules } from "./tableRules";
 import { isTwoCard21, totalOf } from "./totals";
 
 export const HAND_OUTCOMES = ["win", "push", "loss"] as const;
 export type HandOutcome = (typeof HAND_OUTCOMES)[number] | "blackjack";
+
+const CENT = MONEY_UNIT / 100;
 
 const DIRECTION: Record<HandOutcome, number> = {
   win: 1,
@@ -45,10 +47,8 @@ export function outcomesOf(
 
 const stakesOn = ({ doubled }: Hand) => (doubled ? 2 : 1);
 
-/** All that is on the hands, as a multiple of the first stake. */
-export function stakedOn(hands: readonly Hand[]): number {
-  return hands.reduce((sum, hand) => sum + stakesOn(hand), 0);
-}
+const stakedOn = (hands: readonly Hand[]) =>
+  hands.reduce((sum, hand) => sum + stakesOn(hand), 0);
 
 /**
  * Nets the hands into one result and a multiple of the first stake. While a
@@ -67,4 +67,12 @@ export function netOf(
   );
   if (net === 0) return { result: "push", stakes: 1 };
   return { result: net > 0 ? "win" : "loss", stakes: Math.abs(net) };
+}
+
+/**
+ * Turns an amount that is `from` first stakes into `to` of them.
+ * One that doesn't divide into whole cents tells no first stake, and stays.
+ */
+export function renetted(amount: Money, from: number, to: number): Money {
+  return amount % (from * CENT) === 0 ? (amount / from) * to : amount;
 }

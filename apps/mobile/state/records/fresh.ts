@@ -31,6 +31,8 @@ export function freshRound(
     shoeId: shoe.id,
     number,
     stake: session.defaultStake,
+    nettedStakes: 1,
+    chosenOutcomes: [],
     result: null,
     claimed: null,
     payout: null,

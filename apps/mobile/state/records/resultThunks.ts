@@ -1,5 +1,6 @@
 import { type Money, payoutOf, type Result } from "@blackjack/rules";
-import type { CardEntry, Edit } from "@/storage/schema";
+import { shallowEqual } from "react-redux";
+import type { CardEntry, Edit, Round } from "@/storage/schema";
 import { creditEdits } from "../plan/credits";
 import { put, set } from "./edits";
 import { freshRound } from "./fresh";
@@ -12,6 +13,8 @@ export type Settlement = {
   result: Result;
   stake: Money;
   claimed?: Result;
+  /** How the hands came to that stake. Without it the round keeps its own. */
+  netting?: Pick<Round, "nettedStakes" | "chosenOutcomes">;
   /** The first of the open round's cards that belong to the next one. */
   nextDeal?: CardEntry;
 };
@@ -23,7 +26,7 @@ export const bjPayoutOf = ({ round, rules }: RoundView) =>
 /** The round's result, with the session's totals kept in step. */
 export function resultEdits(
   view: RoundView,
-  { result, stake, claimed }: Settlement,
+  { result, stake, claimed, netting }: Settlement,
   now: number,
 ): Edit[] {
   const { round, session } = view;
@@ -34,6 +37,7 @@ export function resultEdits(
     set("rounds", round.id, {
       result,
       stake,
+      ...netting,
       payout,
       bjPayout,
       claimed: result === "unresolved" ? (claimed ?? round.claimed) : null,
@@ -50,15 +54,27 @@ export function resultEdits(
   ];
 }
 
+function isSettledAs(
+  round: Round,
+  { result, stake, claimed, netting = round }: Settlement,
+): boolean {
+  return (
+    result === round.result &&
+    stake === round.stake &&
+    (!claimed || claimed === round.claimed) &&
+    netting.nettedStakes === round.nettedStakes &&
+    shallowEqual(netting.chosenOutcomes, round.chosenOutcomes)
+  );
+}
+
 /** Finishes the open round and opens the next, or corrects a finished one. */
 export const saveResult =
   (roundId: string, settlement: Settlement): Attempt =>
   (dispatch, getState, edges) => {
     const view = selectRoundView(getState(), roundId);
     const { round, session, shoe } = view;
-    const { result, stake, claimed, nextDeal } = settlement;
-    const sameClaim = !claimed || claimed === round.claimed;
-    if (result === round.result && stake === round.stake && sameClaim) return;
+    const { result, nextDeal } = settlement;
+    if (isSettledAs(round, settlement)) return;
     const planEdits = creditEdits(getState(), round, result, edges.now());
     if (!planEdits) return { code: "noCredit" };
     const edits = resultEdits(view, settlement, edges.now());

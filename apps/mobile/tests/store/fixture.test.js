@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { continueAsGuest, signInWithEmail } from "@/state/profile/thunks";
 import { exportCsv } from "@/state/records/exportThunks";
-import { loadSessions } from "@/state/records/historyThunks";
+import { loadRound, loadSessions } from "@/state/records/historyThunks";
 import { MIGRATIONS } from "@/storage/migrations";
 import { makePhone } from "./phone";
 
@@ -56,6 +56,20 @@ describe.each(VERSIONS)("records of version %i", (version) => {
     for (let step = 0; step < 3; step++) phone.undo();
     await phone.restart();
     expect([phone.hands(), phone.view().session.net]).toEqual([["10 6"], 0]);
+  });
+
+  test("a split round opens with its hands, and with its netting from version 3", async () => {
+    await phone.run(continueAsGuest());
+    const [{ id }] = phone.disk.rows(
+      "SELECT id FROM rounds WHERE result = 'win'",
+    );
+    await phone.run(loadRound(id));
+    expect(phone.view(id).round).toMatchObject({
+      stake: 30_000,
+      doubled: [true, false],
+      nettedStakes: version < 3 ? null : 3,
+      chosenOutcomes: version < 3 ? [] : [null, "win"],
+    });
   });
 
   test("the account signs in with its plan", async () => {

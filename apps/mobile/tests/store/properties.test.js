@@ -61,6 +61,15 @@ const STEPS = {
   unsplit: (phone, { id }) => phone.run(unsplitHand(id)),
   double: (phone, { id }) => phone.run(toggleDouble(id)),
   result: (phone, { id, result, stake }) => phone.save(id, result, stake),
+  nettedResult(phone, { id, result, stake, n }) {
+    const netting = {
+      nettedStakes: pick([null, 1, 2, 3], n),
+      chosenOutcomes: phone
+        .view(id)
+        .hands.map((_, at) => pick([null, "win", "loss"], n + at)),
+    };
+    return phone.run(saveResult(id, { result, stake, netting }));
+  },
   win: (phone, { id }) => phone.save(id, "win"),
   newShoe: (phone, { id }) => phone.run(startShoeAt(id)),
   lateShoe(phone, { n }) {

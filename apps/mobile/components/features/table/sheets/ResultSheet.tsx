@@ -1,4 +1,4 @@
-import { payoutOf, RESULTS, type Result } from "@blackjack/rules";
+import { isWin, payoutOf, RESULTS, type Result } from "@blackjack/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -89,7 +89,7 @@ export function ResultSheet({
   const form = useSettling(nextDeal);
   const [blocked, setBlocked] = useState<BlockedWin | null>(null);
   const [submitted, setSubmitted] = useState(false);
-  const { round, hands } = form;
+  const { round, hands, handByHand } = form;
   const stake = form.stake.value;
 
   if (blocked)
@@ -103,8 +103,8 @@ export function ResultSheet({
     );
 
   function save(result: Result) {
-    if (stake === undefined) return setSubmitted(true);
-    const settlement = { result, stake, nextDeal };
+    const settlement = form.settlementAs(result);
+    if (!settlement) return setSubmitted(true);
     // The round is named by its id, so a second tap can't finish the next one.
     if (dispatch(saveResult(round.id, settlement)))
       setBlocked({ ...settlement, roundId: round.id });
@@ -117,7 +117,6 @@ export function ResultSheet({
     return payout === null ? "–" : formats.change(payout);
   }
 
-  const simple = hands.length === 1 && !hands[0]?.doubled;
   return (
     <Sheet
       title={t(round.result ? "finish.correctTitle" : "finish.title", {
@@ -147,7 +146,7 @@ export function ResultSheet({
               />
             ))}
           </View>
-          {!vip && (
+          {!vip && !isWin(round.result) && (
             <Txt testID="credit-note" variant="fine" ink="muted" centered>
               {t("finish.creditNote", { credits })}
             </Txt>
@@ -162,11 +161,11 @@ export function ResultSheet({
       )}
       <Line>
         <HandSummary name={t("row.dealer")} cards={form.dealer} />
-        {simple && (
+        {!handByHand && (
           <HandSummary name={t("row.me")} cards={hands[0]?.cards ?? []} />
         )}
       </Line>
-      {!simple && (
+      {handByHand && (
         <HandOutcomes
           hands={hands}
           outcomes={form.outcomes}

@@ -1,69 +1,87 @@
 import {
   type HandOutcome,
-  MONEY_UNIT,
   netOf,
   outcomesOf,
+  type Result,
+  renetted,
 } from "@blackjack/rules";
 import { useState } from "react";
 import { useFormats } from "@/i18n/LanguageProvider";
 import { parseStake } from "@/lib/amount";
-import { useAppSelector } from "@/state/hooks";
 import { dealFrom } from "@/state/records/nextDeal";
-import { bjPayoutOf } from "@/state/records/resultThunks";
+import { bjPayoutOf, type Settlement } from "@/state/records/resultThunks";
 import { handsOf, ranksOf } from "@/state/records/roundView";
-import { selectStakeStands } from "@/state/records/savedStake";
 import type { CardEntry } from "@/storage/schema";
 import { useRound } from "../roundContext";
-
-const CENT = MONEY_UNIT / 100;
 
 /** The result sheet's form: the cards' suggestion, with the player's changes laid over it. */
 export function useSettling(nextDeal: CardEntry | undefined) {
   const formats = useFormats();
   const view = useRound((whole) => whole);
-  const [changed, setChanged] = useState<Record<number, HandOutcome> | null>(
-    null,
-  );
-  const [typed, setTyped] = useState<string | null>(null);
-
-  const { round, session, rules } = view;
+  const { round, rules } = view;
   const handedOn = dealFrom(view, nextDeal);
   const cards = view.cards.filter((card) => !handedOn.includes(card));
   const hands = handsOf(cards, round.doubled);
   const dealer = ranksOf(cards.filter(({ row }) => row === "dealer"));
+  const handByHand = hands.length > 1 || round.doubled.includes(true);
+
+  // Outcomes that were set before a Split or Double was mended belong to other hands.
+  const [chosenOutcomes, choose] = useState(
+    handByHand && round.chosenOutcomes.length === hands.length
+      ? round.chosenOutcomes
+      : [],
+  );
   const outcomes = outcomesOf(hands, dealer, rules).map(
-    (outcome, index) => changed?.[index] ?? outcome,
+    (outcome, index) => chosenOutcomes[index] ?? outcome,
   );
   const net = netOf(hands, outcomes);
-  const stands = useAppSelector((state) => selectStakeStands(state, round.id));
-  const stakeText =
-    typed ??
-    formats.editable(
-      stands && !changed ? round.stake : session.defaultStake * net.stakes,
-    );
 
+  // The latest amount from the round or the player, and how many first stakes it was.
+  const [given, give] = useState({
+    text: formats.editable(round.stake),
+    stakes: round.result ? (round.nettedStakes ?? net.stakes) : 1,
+    typed: round.nettedStakes === null,
+  });
+  const amount = parseStake(given.text, formats.locale).value;
+  const stakeText =
+    amount && given.stakes !== net.stakes
+      ? formats.editable(renetted(amount, given.stakes, net.stakes))
+      : given.text;
   const stake = parseStake(stakeText, formats.locale);
 
   return {
     round,
     hands,
+    handByHand,
     dealer,
     outcomes,
     suggested: net.result,
     bjPayout: bjPayoutOf(view),
     stakeText,
     stake,
-    setStakeText: setTyped,
-    setOutcome(index: number, outcome: HandOutcome) {
-      setChanged({ ...changed, [index]: outcome });
-      // A typed stake tells this round's bet, which is netted afresh when it divides into whole cents.
-      const bet = (stake.value ?? Number.NaN) / net.stakes;
-      const { stakes } = netOf(
-        hands,
-        outcomes.map((each, at) => (at === index ? outcome : each)),
-      );
-      if (typed !== null && bet % CENT === 0)
-        setTyped(formats.editable(bet * stakes));
+    setStakeText: (text: string) =>
+      give({ text, stakes: net.stakes, typed: true }),
+    setOutcome: (index: number, outcome: HandOutcome) =>
+      choose(
+        hands.map((_, at) =>
+          at === index ? outcome : (chosenOutcomes[at] ?? null),
+        ),
+      ),
+    settlementAs(result: Result): Settlement | undefined {
+      if (stake.problem) return;
+      // An amount typed for a result that the split hands don't add up to tells no first stake.
+      const playersOwn =
+        given.typed &&
+        hands.length > 1 &&
+        result !== "unresolved" &&
+        result !== net.result;
+      const nettedStakes = playersOwn ? null : net.stakes;
+      return {
+        result,
+        stake: stake.value,
+        netting: { nettedStakes, chosenOutcomes },
+        nextDeal,
+      };
     },
   };
 }
