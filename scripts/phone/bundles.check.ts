@@ -31,4 +31,9 @@ for (const platform of ["android", "ios"]) {
     assert.ok(bundle.includes("ExpoSQLite"));
     assert.ok(!bundle.includes("wa-sqlite"));
   });
+
+  test(`the ${platform} bundle has three fonts: two of text and one of icons`, () => {
+    const assets: { ext: string }[] = fileMetadata[platform].assets;
+    assert.equal(assets.filter(({ ext }) => ext === "ttf").length, 3);
+  });
 }
