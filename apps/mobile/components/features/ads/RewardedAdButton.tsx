@@ -1,36 +1,41 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { FormError } from "@/components/ui/Note";
-import { useAppDispatch } from "@/state/hooks";
+import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { watchRewardedAd } from "@/state/plan/thunks";
+import type { ShowFailure } from "../common/useFailure";
 
-const PROBLEMS = {
+const FAILURES = {
+  completed: null,
   skipped: "blocked.skipped",
   failed: "blocked.failed",
   offline: "common.offline",
 } as const;
 
-/** Shows the ad that restores the credits, and says why if it gave none. */
-export function RewardedAdButton({ testID }: { testID: string }) {
+/** Shows the ad that restores the credits, and tells why if it gave none. */
+export function RewardedAdButton({
+  testID,
+  showFailure,
+}: {
+  testID: string;
+  showFailure: ShowFailure;
+}) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [problem, setProblem] = useState<keyof typeof PROBLEMS | null>(null);
+  const busy = useAppSelector((state) => state.status.busy);
 
   async function watch() {
+    showFailure(null);
     const outcome = await dispatch(watchRewardedAd());
-    if (outcome !== "completed" && outcome !== "busy") setProblem(outcome);
+    if (outcome !== "busy") showFailure(FAILURES[outcome]);
   }
 
   return (
-    <>
-      <FormError text={problem && t(PROBLEMS[problem])} />
-      <Button
-        testID={testID}
-        icon="play-circle"
-        label={t("blocked.watchAd")}
-        onPress={watch}
-      />
-    </>
+    <Button
+      testID={testID}
+      icon="play-circle"
+      label={t("blocked.watchAd")}
+      disabled={busy}
+      onPress={watch}
+    />
   );
 }

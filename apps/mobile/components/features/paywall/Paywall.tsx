@@ -11,17 +11,13 @@ import { IconTile } from "@/components/ui/Tile";
 import { Txt } from "@/components/ui/Txt";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { selectPlan } from "@/state/plan/selectors";
-import {
-  type BillingOutcome,
-  buyPlan,
-  loadPlans,
-  restorePlan,
-} from "@/state/plan/thunks";
+import { buyPlan, loadPlans, restorePlan } from "@/state/plan/thunks";
 import type { PlanId } from "@/storage/schema";
 import { RewardedAdButton } from "../ads/RewardedAdButton";
 import { goBack } from "../common/goBack";
 import { Pending } from "../common/Pending";
 import { Screen } from "../common/Screen";
+import { useFailure } from "../common/useFailure";
 import { useLoaded } from "../common/useLoaded";
 import { usePlanStatus } from "./usePlanStatus";
 
@@ -40,22 +36,21 @@ export function Paywall() {
   const busy = useAppSelector((state) => state.status.busy);
   const credits = useAppSelector((state) => selectPlan(state).credits);
   const [asked, setAsked] = useState<PlanId | "restore" | null>(null);
-  const [problem, setProblem] = useState<Exclude<
-    BillingOutcome,
-    "active"
-  > | null>(null);
+  const [failure, showFailure] = useFailure();
   const [bought, setBought] = useState(false);
   useEchoShield();
 
   async function ask(what: PlanId | "restore") {
     if (bought) return;
     setAsked(what);
-    setProblem(null);
+    showFailure(null);
     const outcome = await dispatch(
       what === "restore" ? restorePlan() : buyPlan(what),
     );
     if (outcome === "busy") return;
-    if (outcome !== "active") return setProblem(outcome);
+    setAsked(null);
+    if (outcome === "offline") return showFailure("common.offline");
+    if (outcome !== "active") return showFailure(`paywall.outcome.${outcome}`);
     setBought(true);
     if (navigation.isFocused()) goBack();
   }
@@ -71,16 +66,7 @@ export function Paywall() {
       <Scroller
         dock={
           <>
-            <FormError
-              text={
-                problem &&
-                t(
-                  problem === "offline"
-                    ? "common.offline"
-                    : `paywall.outcome.${problem}`,
-                )
-              }
-            />
+            <FormError text={failure} />
             {plans.value?.map(({ id }) => (
               <Button
                 key={id}
@@ -96,7 +82,10 @@ export function Paywall() {
               {...stateOf("restore")}
             />
             {!status.vip && credits < FULL_CREDITS && (
-              <RewardedAdButton testID="refill-credits" />
+              <RewardedAdButton
+                testID="refill-credits"
+                showFailure={showFailure}
+              />
             )}
           </>
         }

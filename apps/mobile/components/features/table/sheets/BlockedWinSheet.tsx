@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
+import { FormError } from "@/components/ui/Note";
 import { Sheet } from "@/components/ui/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
@@ -8,6 +9,7 @@ import { selectPlan } from "@/state/plan/selectors";
 import { useVip } from "@/state/plan/useVip";
 import { type Settlement, saveResult } from "@/state/records/resultThunks";
 import { RewardedAdButton } from "../../ads/RewardedAdButton";
+import { useFailure } from "../../common/useFailure";
 
 export type BlockedWin = Settlement & { roundId: string };
 
@@ -27,6 +29,7 @@ export function BlockedWinSheet({
   const dispatch = useAppDispatch();
   const hasCredits = useAppSelector((state) => selectPlan(state).credits > 0);
   const payable = useVip() || hasCredits;
+  const [failure, showFailure] = useFailure();
 
   useEffect(() => {
     if (payable) onClose();
@@ -44,7 +47,8 @@ export function BlockedWinSheet({
       onClose={onClose}
       footer={
         <>
-          <RewardedAdButton testID="watch-ad" />
+          <FormError text={failure} />
+          <RewardedAdButton testID="watch-ad" showFailure={showFailure} />
           <Button
             testID="open-paywall"
             icon="star"
