@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, TARGET, type ToneName } from "@/theme/tokens";
 import { useSkin } from "@/theme/useSkin";
@@ -26,7 +27,7 @@ export function Tile({
   ...rest
 }: TouchProps & {
   title: string;
-  detail?: string;
+  detail?: ReactNode;
   icon?: IconName;
   tone?: ToneName;
 }) {
@@ -36,11 +37,13 @@ export function Tile({
       {icon && <IconTile icon={icon} tone={tone} />}
       <View style={layout.fill}>
         <Txt variant="strong">{title}</Txt>
-        {detail ? (
+        {typeof detail === "string" ? (
           <Txt variant="small" ink="muted">
             {detail}
           </Txt>
-        ) : null}
+        ) : (
+          detail
+        )}
       </View>
       {children ?? <Icon name="chevron-right" color={muted} />}
     </Touch>

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -7,14 +8,30 @@ import { Tag } from "@/components/ui/Tag";
 import { Touch } from "@/components/ui/Touch";
 import { Txt } from "@/components/ui/Txt";
 import { useFormats } from "@/i18n/LanguageProvider";
-import { leftToRight } from "@/lib/isolate";
 import type { RoundLine } from "@/storage/history";
 import { SPACE, TARGET } from "@/theme/tokens";
+import { CardFaces } from "../common/CardFaces";
 import { RESULT_TONES } from "../common/tones";
 import { useResultWords } from "../common/useResultWords";
 
-const ranksText = (ranks: string) =>
-  leftToRight(ranks.replaceAll("|", " / ") || "–");
+function RowCards({ name, hands }: { name: string; hands: string }) {
+  return (
+    <Line style={styles.hands}>
+      <Txt variant="small">{name}</Txt>
+      {hands.split("|").map((hand, place) => (
+        // biome-ignore lint/suspicious/noArrayIndexKey: a hand has only its place
+        <Fragment key={place}>
+          {place > 0 && <Txt variant="small">/</Txt>}
+          {hand ? (
+            <CardFaces ranks={hand.split(" ")} />
+          ) : (
+            <Txt variant="small">–</Txt>
+          )}
+        </Fragment>
+      ))}
+    </Line>
+  );
+}
 
 export function RoundRow({ round }: { round: RoundLine }) {
   const { t } = useTranslation();
@@ -40,7 +57,10 @@ export function RoundRow({ round }: { round: RoundLine }) {
             label={words.headline(result, payout)}
           />
         </Line>
-        <Txt variant="small">{`${t("row.dealer")} ${ranksText(round.dealer)} · ${t("row.me")} ${ranksText(round.me)}`}</Txt>
+        <Line style={styles.cards}>
+          <RowCards name={t("row.dealer")} hands={round.dealer} />
+          <RowCards name={t("row.me")} hands={round.me} />
+        </Line>
         <Txt variant="fine" ink="muted">
           {facts.filter(Boolean).join(" · ")}
         </Txt>
@@ -61,7 +81,9 @@ export function RoundRow({ round }: { round: RoundLine }) {
 
 const styles = StyleSheet.create({
   panel: { padding: 0, gap: 0 },
-  row: { paddingHorizontal: 12, paddingVertical: SPACE.s, gap: 2 },
+  row: { paddingHorizontal: 12, paddingVertical: SPACE.s, gap: SPACE.xs },
+  cards: { flexWrap: "wrap", columnGap: SPACE.m, rowGap: SPACE.xs },
+  hands: { flexShrink: 1, flexWrap: "wrap", gap: SPACE.xs },
   resolve: { paddingHorizontal: 12, paddingBottom: 12 },
   button: { minHeight: TARGET },
 });

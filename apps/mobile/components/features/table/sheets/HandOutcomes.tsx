@@ -10,8 +10,10 @@ import { Line, layout } from "@/components/ui/Panel";
 import { Segments } from "@/components/ui/Segments";
 import { Label, Txt } from "@/components/ui/Txt";
 import { leftToRight } from "@/lib/isolate";
+import { SPACE } from "@/theme/tokens";
+import { useCrowded } from "@/theme/useTextScale";
+import { CardFaces } from "../../common/CardFaces";
 import { totalText } from "../totalText";
-import { cardsText } from "./cardsText";
 
 export function HandSummary({
   name,
@@ -23,14 +25,12 @@ export function HandSummary({
   return (
     <View style={layout.fill}>
       <Label>{name}</Label>
-      <Txt figure>
-        <Txt variant="strong" figure nested>
+      <Line style={styles.cards}>
+        <Txt variant="strong" figure style={styles.total}>
           {totalText(cards)}
         </Txt>
-        <Txt variant="small" ink="muted" figure nested>
-          {cards.length > 0 && `   ${cardsText(cards)}`}
-        </Txt>
-      </Txt>
+        <CardFaces ranks={cards} />
+      </Line>
     </View>
   );
 }
@@ -46,6 +46,7 @@ export function HandOutcomes({
   onChange: (index: number, outcome: HandOutcome) => void;
 }) {
   const { t } = useTranslation();
+  const crowded = useCrowded();
   return hands.map(({ cards, doubled }, index) => {
     const name =
       hands.length > 1 ? t("row.hand", { number: index + 1 }) : t("row.me");
@@ -55,12 +56,12 @@ export function HandOutcomes({
       testID: `outcome-${index + 1}-${value}`,
     }));
     return (
-      <Line key={name}>
+      <Line key={name} style={crowded && styles.stacked}>
         <HandSummary
           name={doubled ? `${name} ${leftToRight("×2")}` : name}
           cards={cards}
         />
-        <View style={styles.choice}>
+        <View style={crowded ? styles.below : styles.choice}>
           <Segments<HandOutcome | null>
             label={name}
             options={options}
@@ -74,5 +75,9 @@ export function HandOutcomes({
 }
 
 const styles = StyleSheet.create({
+  cards: { gap: SPACE.xs },
+  total: { minWidth: 20, flexShrink: 0 },
+  stacked: { flexWrap: "wrap" },
+  below: { width: "100%" },
   choice: { minWidth: "64%", maxWidth: "78%" },
 });

@@ -4,8 +4,8 @@ import { useAppDispatch } from "@/state/hooks";
 import { canStartDealAt, dealFrom, moveDeal } from "@/state/records/nextDeal";
 import { ranksOf } from "@/state/records/roundView";
 import type { CardEntry } from "@/storage/schema";
+import { CardFaces } from "../../common/CardFaces";
 import { useRound } from "../roundContext";
-import { cardsText } from "./cardsText";
 
 /** Sends a card and all after it to the next round. An open round needs its result first. */
 export function NextDealTile({
@@ -31,7 +31,7 @@ export function NextDealTile({
     <Tile
       testID="move-next"
       title={t("card.nextDeal", { number: view.round.number + 1 })}
-      detail={cardsText(ranksOf(dealFrom(view, card)))}
+      detail={<CardFaces ranks={ranksOf(dealFrom(view, card))} />}
       onPress={view.round.result === null ? onFinishBefore : move}
     />
   );
