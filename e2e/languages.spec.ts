@@ -23,6 +23,7 @@ function misfits() {
       if (
         ink.left < box.left - 1 ||
         ink.right > box.right + 1 ||
+        text.getBoundingClientRect().top < box.top ||
         text.getBoundingClientRect().bottom > box.bottom + 2
       )
         found.push(`${control.dataset.testid}: ${text.textContent}`);
@@ -66,6 +67,20 @@ for (const code of CODES)
         await player.at("key-me-7").boundingBox(),
       ];
       expect(ace.x).toBeLessThan(seven.x);
+    });
+
+    test("a round's result fits at any stake", async ({ page, player }) => {
+      await player.sitDown({ balance: "1000000" });
+      const found = [];
+      for (const stake of ["5", "75", "999999.99"])
+        for (const result of ["blackjack", "surrender"]) {
+          await player.tap("finish-round");
+          await player.at("field-stake").fill(stake);
+          await player.tap(`result-${result}`);
+          found.push(...(await page.evaluate(misfits)));
+        }
+      await expect(player.at("rounds-recorded")).toContainText("6");
+      expect(found).toEqual([]);
     });
 
     test("the round editor fits 360 × 616", async ({ page, player }) => {

@@ -14,7 +14,8 @@ export function Line({ style, ...rest }: ViewProps) {
 export const layout = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: SPACE.s },
   stack: { gap: SPACE.s },
-  fill: { flex: 1 },
+  // Without the minimum, a browser keeps text as wide as its longest word.
+  fill: { flex: 1, minWidth: 0 },
   middle: {
     flexGrow: 1,
     alignItems: "center",

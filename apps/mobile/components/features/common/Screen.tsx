@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Dock, Page } from "@/components/layout/Page";
 import { TopBar } from "@/components/layout/TopBar";
 import { Note } from "@/components/ui/Note";
+import { layout } from "@/components/ui/Panel";
 import { Txt } from "@/components/ui/Txt";
 import { useAppSelector } from "@/state/hooks";
 import { SPACE } from "@/theme/tokens";
@@ -43,7 +44,7 @@ export function Screen({
           aria-level={1}
           variant="heading"
           numberOfLines={2}
-          style={styles.title}
+          style={[layout.fill, styles.title]}
         >
           {title}
         </Txt>
@@ -56,6 +57,6 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, marginVertical: SPACE.xs },
+  title: { marginVertical: SPACE.xs },
   trailing: { flexShrink: 1, marginEnd: SPACE.s },
 });

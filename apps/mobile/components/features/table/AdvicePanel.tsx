@@ -21,15 +21,20 @@ const STATE_TONES = {
   bust: "red",
 } as const;
 
+/** Chinese, Japanese and Korean. */
+const DOUBLE_WIDTH = /[\u3000-\ud7af]/g;
+
 function toneOf(advice: Advice): ToneName {
   return advice.state === "play"
     ? PLAY_TONES[advice.play]
     : STATE_TONES[advice.state];
 }
 
-function variantFor(word: string): Variant {
-  if (word.length <= 9) return "title";
-  return word.length <= 12 ? "heading" : "smallStrong";
+/** The largest type that keeps the text on a line with room for this many letters of a title. */
+export function variantFor(text: string, letters: number): Variant {
+  const width = text.replace(DOUBLE_WIDTH, "mm").length;
+  if (width <= letters) return "title";
+  return width <= (letters * 4) / 3 ? "heading" : "smallStrong";
 }
 
 /** The same few phrases come back card after card, and each is looked up once. */
@@ -50,7 +55,7 @@ function Word({ t }: { t: TFunction }) {
   }));
   const word = t(key);
   return (
-    <Txt testID="advice" variant={variantFor(word)} ink={tone}>
+    <Txt testID="advice" variant={variantFor(word, 9)} ink={tone}>
       {word}
     </Txt>
   );

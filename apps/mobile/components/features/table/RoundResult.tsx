@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
-import { layout, useTints } from "@/components/ui/Panel";
+import { Line, layout, useTints } from "@/components/ui/Panel";
 import { Touch } from "@/components/ui/Touch";
 import { Txt } from "@/components/ui/Txt";
 import { useFormats } from "@/i18n/LanguageProvider";
@@ -11,7 +11,7 @@ import { SPACE } from "@/theme/tokens";
 import { useSkin } from "@/theme/useSkin";
 import { RESULT_TONES } from "../common/tones";
 import { useResultWords } from "../common/useResultWords";
-import { adviceStyles } from "./AdvicePanel";
+import { adviceStyles, variantFor } from "./AdvicePanel";
 import { useRound } from "./roundContext";
 
 export function RoundResult({
@@ -45,29 +45,29 @@ export function RoundResult({
     <Touch
       testID="round-result"
       onPress={onPress}
-      style={[adviceStyles.panel, styles.panel, tints[tone]]}
+      style={[adviceStyles.panel, tints[tone]]}
     >
-      <View aria-live="polite" style={layout.fill}>
-        <Txt variant={headline.length > 20 ? "heading" : "title"} ink={tone}>
-          {`${headline} `}
-        </Txt>
+      <View aria-live="polite" style={adviceStyles.content}>
+        <Line style={styles.headline}>
+          <Txt
+            variant={variantFor(headline, 15)}
+            ink={tone}
+            style={layout.fill}
+          >
+            {`${headline} `}
+          </Txt>
+          <Icon name="edit-2" size={16} color={tones[tone].ink} />
+        </Line>
         {[aboutRound, aboutSession].map((facts) => (
-          <Txt key={facts[0] || ""} variant="small" style={styles.fact}>
+          <Txt key={facts[0] || ""} variant="fine">
             {`${facts.filter(Boolean).join(" · ")} `}
           </Txt>
         ))}
       </View>
-      <Icon name="edit-2" size={18} color={tones[tone].ink} />
     </Touch>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.xs,
-    paddingEnd: 12,
-  },
-  fact: { lineHeight: 16 },
+  headline: { gap: SPACE.xs },
 });
