@@ -90,6 +90,24 @@ function ActiveSession({ session }: { session: Session }) {
   );
 }
 
+function EndedSession({ session }: { session: Session }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return (
+    <>
+      <Txt ink="feltMuted" centered numberOfLines={2}>
+        {session.name}
+      </Txt>
+      <Txt testID="home-last-result" variant="strong" ink="feltText" centered>
+        {`${t("history.net")} ${formats.change(session.net)}`}
+      </Txt>
+      <Txt variant="small" ink="feltMuted" centered>
+        {`${t("common.unresolved", { count: session.unresolvedCount })} · ${t("common.rounds", { count: session.roundCount })}`}
+      </Txt>
+    </>
+  );
+}
+
 export function SessionCard() {
   const { t } = useTranslation();
   const latest = useAppSelector(selectLatestSession);
@@ -102,9 +120,13 @@ export function SessionCard() {
           <Txt variant="heading" ink="feltText" centered>
             {t(latest ? "home.noActiveSession" : "home.noSession")}
           </Txt>
-          <Txt ink="feltMuted" centered>
-            {t("home.noSessionHint")}
-          </Txt>
+          {latest ? (
+            <EndedSession session={latest} />
+          ) : (
+            <Txt ink="feltMuted" centered>
+              {t("home.noSessionHint")}
+            </Txt>
+          )}
         </>
       )}
     </Felt>

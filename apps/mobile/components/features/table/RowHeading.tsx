@@ -15,17 +15,33 @@ function RowTotal({ row }: { row: Exclude<RowName, "others"> }) {
   );
 }
 
-/** The other players' cards are many hands, so their row has no total. */
+/** The other players' cards have no total. Most scroll out of view, so their count is checked against the table. */
+function OthersCount() {
+  const { t } = useTranslation();
+  const count = useTally(({ rows }) => rows.others.length);
+  return (
+    <Txt testID="count-others" variant="fine" ink="muted" style={styles.count}>
+      {t("table.cards", { count })}
+    </Txt>
+  );
+}
+
 export function RowHeading({ row }: { row: RowName }) {
   const { t } = useTranslation();
   return (
     <View style={styles.heading}>
       <Label ink={ROW_TONES[row]}>{t(`row.${row}`)}</Label>
-      {row !== "others" && <RowTotal row={row} />}
+      {row === "others" ? <OthersCount /> : <RowTotal row={row} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { minWidth: 66, paddingHorizontal: 5, justifyContent: "center" },
+  heading: {
+    minWidth: 66,
+    paddingStart: 5,
+    paddingEnd: 2,
+    justifyContent: "center",
+  },
+  count: { lineHeight: 22 },
 });

@@ -1,11 +1,12 @@
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useButtonStyles } from "@/components/ui/Button";
 import { QuickTap } from "@/components/ui/QuickTap";
 import { toast } from "@/components/ui/Toasts";
 import { Txt } from "@/components/ui/Txt";
 import { useAppSelector, useAppStore } from "@/state/hooks";
-import { selectRoundView } from "@/state/records/roundView";
+import { OPEN_ROUND, selectRoundView } from "@/state/records/roundView";
 import { selectUndoable, undo } from "@/state/records/steps";
 import { useSelectorAfterPaint } from "@/state/StoreProvider";
 import type { UndoAction } from "@/storage/schema";
@@ -24,21 +25,37 @@ function stepText(
   });
 }
 
+function StepLine({ text, testID }: { text: string; testID?: string }) {
+  return (
+    <Txt
+      testID={testID}
+      variant="fine"
+      ink="muted"
+      centered
+      numberOfLines={1}
+      style={styles.step}
+    >
+      {text}
+    </Txt>
+  );
+}
+
 function NextStep() {
   const { t } = useTranslation();
   const roundId = useRoundId();
   const step = useSelectorAfterPaint((state) => selectUndoable(state, roundId));
   if (!step) return null;
+  const { result, roundNumber } = step.payload;
+  // A corrected result names its round already.
+  const elsewhere =
+    roundId === OPEN_ROUND && result !== null && step.type !== "correctRound";
   return (
-    <Txt
-      testID="undo-step"
-      variant="fine"
-      ink="muted"
-      centered
-      numberOfLines={1}
-    >
-      {stepText(t, step)}
-    </Txt>
+    <>
+      {elsewhere && (
+        <StepLine text={`${t("common.round", { number: roundNumber })} `} />
+      )}
+      <StepLine testID="undo-step" text={stepText(t, step)} />
+    </>
   );
 }
 
@@ -78,10 +95,16 @@ export function UndoButton({
       onTap={undoStep}
       style={[dockStyles.button, buttons.outlined, width]}
     >
-      <Txt variant="smallStrong" centered>
+      <Txt variant="smallStrong" centered style={styles.title}>
         {`${t("undo.button")} `}
       </Txt>
       <NextStep />
     </QuickTap>
   );
 }
+
+// Leaves room for two lines below, since a taller button would move the keys.
+const styles = StyleSheet.create({
+  title: { lineHeight: 15 },
+  step: { top: 0 },
+});
