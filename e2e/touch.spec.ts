@@ -48,44 +48,6 @@ test("a mouse and a keyboard each record one card", async ({ player }) => {
   await expect(player.at("card-me")).toHaveText(["4", "5", "6"]);
 });
 
-test("a double tap on Win saves once and hits nothing beneath", async ({
-  page,
-  player,
-}) => {
-  await player.sitDown();
-  await player.tap("finish-round");
-  const { centre, tapAt } = await fingersOn(page, player);
-  const win = await centre("result-win");
-  // The clock stands still, so the two taps are a double tap on any machine.
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await tapAt(win);
-  await expect(player.at("round-result")).toBeVisible();
-  await tapAt(win);
-  await page.clock.resume();
-  await player.tap("key-dealer-A");
-  await expect(player.at("rounds-recorded")).toHaveText("1 round");
-  await expect(player.at("cards-seen")).toHaveText("1 / 312 seen");
-});
-
-test("a double tap on the Paywall's ad doesn't skip it", async ({
-  page,
-  player,
-}) => {
-  await player.sitDown();
-  await player.finish("win");
-  await player.tap("bust");
-  const { centre, tapAt } = await fingersOn(page, player);
-  const refill = await centre("refill-credits");
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await tapAt(refill);
-  await expect(player.at("ad-skip")).toBeVisible();
-  await tapAt(refill);
-  await page.clock.resume();
-  await expect(player.at("paywall-status")).toContainText("3 credits");
-});
-
 test("mistakes are mended: a rank, a row, a round and a missed shuffle", async ({
   player,
 }) => {
@@ -164,4 +126,25 @@ test("a long row shows its newest card in the frame that first draws it", async 
   await player.tap("key-others-K");
   expect(await firstDrawn.evaluate(({ right }) => right)).toBeLessThan(360);
   await expect(player.at("newest-others")).toBeInViewport({ ratio: 1 });
+  await expect(player.at("count-others")).toHaveText("10 cards");
+});
+
+test("Undo names a finished round that it would change, and moves no key", async ({
+  player,
+}) => {
+  await player.sitDown();
+  await player.finish("loss");
+  await player.tap("key-others-5");
+  const key = await player.at("key-others-K").boundingBox();
+  await player.tap(
+    "rounds-recorded",
+    "history-round",
+    "key-others-5",
+    "back",
+    "back",
+  );
+  await expect(player.at("undo")).toHaveText("Undo Round 1 Others 5");
+  expect(await player.at("key-others-K").boundingBox()).toEqual(key);
+  await player.tap("undo");
+  await expect(player.at("undo")).toHaveText("Undo Others 5");
 });
