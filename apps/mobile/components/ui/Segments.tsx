@@ -58,7 +58,7 @@ const useStyles = themed((skin) => ({
     flexShrink: 1,
     minWidth: TARGET,
     minHeight: TARGET,
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     justifyContent: "center",
     borderRadius: RADIUS.field,
     borderWidth: 1,
