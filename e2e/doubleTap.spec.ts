@@ -4,16 +4,15 @@ import { expect, test } from "./support/player";
 test.beforeEach(({ page }) => page.clock.install());
 
 /** The clock stands still, so the two taps are a double tap on any machine. */
-async function doubleTap(page, control, across = 0.5) {
+async function doubleTap(page, control, { across = 0.5, opens } = {}) {
   await control.tap({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
   const tap = () => page.touchscreen.tap(x + width * across, y + height / 2);
   await page.clock.pauseAt(Date.now() + 60_000);
   await tap();
   await page.clock.runFor(100);
-  await expect
-    .poll(async () => !(await control.isVisible()) || control.isDisabled())
-    .toBe(true);
+  if (opens) await expect(opens).toBeVisible();
+  else await expect(control).toBeHidden();
   await tap();
   await page.clock.resume();
 }
@@ -25,8 +24,9 @@ test.describe("a double tap", () => {
   }) => {
     await player.sitDown();
     await player.tap("finish-round");
-    await doubleTap(page, player.at("result-win"));
-    await expect(player.at("round-result")).toBeVisible();
+    await doubleTap(page, player.at("result-win"), {
+      opens: player.at("round-result"),
+    });
     await player.tap("key-dealer-A");
     await expect(player.at("rounds-recorded")).toHaveText("1 round");
     await expect(player.at("cards-seen")).toHaveText("1 / 312 seen");
@@ -36,14 +36,16 @@ test.describe("a double tap", () => {
     await player.sitDown();
     await player.finish("win");
     await player.tap("bust");
-    await doubleTap(page, player.at("refill-credits"));
+    await doubleTap(page, player.at("refill-credits"), {
+      opens: player.at("ad-skip"),
+    });
     await expect(player.at("paywall-status")).toContainText("3 credits");
   });
 
   test("on the rules' Done doesn't undo a card", async ({ page, player }) => {
     await player.sitDown();
     await player.tap("key-me-5", "open-rules");
-    await doubleTap(page, player.at("rules-done"), 0.1);
+    await doubleTap(page, player.at("rules-done"), { across: 0.1 });
     await player.tap("key-me-6");
     await expect(player.at("card-me")).toHaveText(["5", "6"]);
   });
