@@ -17,8 +17,7 @@ const BILLING_TIMEOUT_MS = 8000;
 const ROUNDS_BETWEEN_ADS = 5;
 const APP_OPEN_GAP_MS = 4 * 60 * 60 * 1000;
 
-export type BillingOutcome =
-  "active" | "inactive" | "offline" | "failed" | "timedOut";
+type BillingOutcome = "active" | "inactive" | "offline" | "failed" | "timedOut";
 
 const changePlan =
   ({ id }: Entitlement, fields: Partial<Entitlement>): Thunk =>
