@@ -1,11 +1,11 @@
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
 import { AdPlaceholder } from "@/components/features/ads/AdPlaceholder";
-import { Appearance } from "@/components/features/launch/Appearance";
-import { LaunchTrouble } from "@/components/features/launch/LaunchTrouble";
-import { Routes } from "@/components/features/launch/Routes";
-import { useLaunch } from "@/components/features/launch/useLaunch";
 import { LanguageProvider } from "@/i18n/LanguageProvider";
+import { Appearance } from "@/launch/Appearance";
+import { LaunchTrouble } from "@/launch/LaunchTrouble";
+import { Routes } from "@/launch/Routes";
+import { useLaunch } from "@/launch/useLaunch";
 import { StoreProvider } from "@/state/StoreProvider";
 
 export const unstable_settings = { anchor: "(play)/index" };

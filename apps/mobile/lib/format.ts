@@ -1,5 +1,5 @@
 import { MONEY_UNIT, type Money } from "@blackjack/rules";
-import { leftToRight } from "./isolate";
+import { leftToRight } from "./textDirection";
 
 export type Formats = ReturnType<typeof formatsFor>;
 

@@ -5,9 +5,9 @@ import {
   type ThunkAction,
   type UnknownAction,
 } from "@reduxjs/toolkit";
-import type { Vault } from "@/storage/vault";
+import type { Database } from "@/storage/database";
+import type { Dependencies } from "./dependencies";
 import { draftSlice } from "./draft/slice";
-import type { Edges } from "./edges";
 import { recordsEdited, recordsReducer } from "./records/slice";
 import { savingChanged, statusSlice } from "./statusSlice";
 
@@ -21,32 +21,34 @@ export type State = ReturnType<typeof reducer>;
 export type Thunk<Result = void> = ThunkAction<
   Result,
   State,
-  Edges,
+  Dependencies,
   UnknownAction
 >;
 export type Store = ReturnType<typeof makeStore>;
 
 const autosave =
-  (vault: Vault): Middleware =>
+  (database: Database): Middleware =>
   () =>
   (next) =>
   (action) => {
-    if (recordsEdited.match(action)) vault.save(action.payload);
+    if (recordsEdited.match(action)) database.save(action.payload);
     return next(action);
   };
 
-export function makeStore(edges: Edges) {
+export function makeStore(dependencies: Dependencies) {
   const store = configureStore({
     reducer,
     // Redux's browser extension would be handed every card and account.
     devTools: false,
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: edges },
+        thunk: { extraArgument: dependencies },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(autosave(edges.vault)),
+      }).concat(autosave(dependencies.database)),
   });
-  edges.vault.watch((failing) => store.dispatch(savingChanged({ failing })));
+  dependencies.database.watch((failing) =>
+    store.dispatch(savingChanged({ failing })),
+  );
   return store;
 }

@@ -1,11 +1,11 @@
 import { FIRST_RULES, MONEY_UNIT } from "@blackjack/rules";
+import type { Dependencies } from "./dependencies";
 import { everyRuleMarked } from "./draft/confirmations";
 import { draftChanged } from "./draft/slice";
-import type { Edges } from "./edges";
 import { makeStore, type Store } from "./makeStore";
 import { newProfileEdits } from "./profile/thunks";
-import { startSession } from "./records/sessionThunks";
 import { recordsEdited } from "./records/slice";
+import { startSession } from "./session/thunks";
 
 const absent = (): never => {
   throw new Error("The sandbox has no services");
@@ -14,8 +14,8 @@ const absent = (): never => {
 /** A store with a practice session, handed nothing through which it could write, show an ad or read the real plan. */
 export function makeSandbox(): Store {
   let ids = 0;
-  const edges: Edges = {
-    vault: {
+  const dependencies: Dependencies = {
+    database: {
       save() {},
       watch() {},
       flush: absent,
@@ -34,10 +34,14 @@ export function makeSandbox(): Store {
     now: Date.now,
     newId: () => String(++ids),
   };
-  const store = makeStore(edges);
+  const store = makeStore(dependencies);
   store.dispatch(
     recordsEdited(
-      newProfileEdits(edges, { kind: "guest", externalId: null, email: null }),
+      newProfileEdits(dependencies, {
+        kind: "guest",
+        externalId: null,
+        email: null,
+      }),
     ),
   );
   store.dispatch(

@@ -1,1 +1,1 @@
-export { NewSessionForm as default } from "@/components/features/home/NewSessionForm";
+export { NewSessionForm as default } from "@/components/features/newSession/NewSessionForm";

@@ -1,7 +1,7 @@
 import { useRouteLinks } from "@/components/features/table/routeLinks";
 import { Table } from "@/components/features/table/Table";
 import { useAppSelector } from "@/state/hooks";
-import { OPEN_ROUND, selectHasRound } from "@/state/records/roundView";
+import { OPEN_ROUND, selectHasRound } from "@/state/table/roundView";
 
 export default function TableRoute() {
   const links = useRouteLinks();

@@ -6,8 +6,8 @@ import {
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { themed, useSkin } from "@/theme/useSkin";
 import { Icon, type IconName } from "./Icon";
-import { Touch, type TouchProps } from "./Touch";
 import { type Ink, Txt } from "./Txt";
+import { Touch, type TouchProps } from "./tap/Touch";
 
 type Look = "main" | "outlined" | "soft" | "good" | "danger";
 

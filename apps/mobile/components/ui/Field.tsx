@@ -1,7 +1,7 @@
 import type { Ref } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { RADIUS, SPACE } from "@/theme/tokens";
-import { typeStyle } from "@/theme/type";
+import { typeStyle } from "@/theme/typography";
 import { themed, useSkin } from "@/theme/useSkin";
 import { Line, layout } from "./Panel";
 import { Txt } from "./Txt";

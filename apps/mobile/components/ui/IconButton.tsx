@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { TARGET } from "@/theme/tokens";
 import { Icon, type IconName } from "./Icon";
-import { Touch, type TouchProps } from "./Touch";
+import { Touch, type TouchProps } from "./tap/Touch";
 
 export function IconButton({
   icon,

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { RADIUS, TARGET } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
-import { Touch } from "./Touch";
 import { Txt } from "./Txt";
+import { Touch } from "./tap/Touch";
 
 export type Segment<T> = { value: T; label: string; testID?: string };
 

@@ -4,8 +4,8 @@ import { RADIUS, TARGET, type ToneName } from "@/theme/tokens";
 import { useSkin } from "@/theme/useSkin";
 import { Icon, type IconName } from "./Icon";
 import { layout, usePanelStyles, useTints } from "./Panel";
-import { Touch, type TouchProps } from "./Touch";
 import { Txt } from "./Txt";
+import { Touch, type TouchProps } from "./tap/Touch";
 
 export function IconTile({ icon, tone }: { icon: IconName; tone: ToneName }) {
   const { tones } = useSkin();

@@ -1,6 +1,6 @@
 import { Text, type TextProps } from "react-native";
 import type { ToneName } from "@/theme/tokens";
-import { typeStyle } from "@/theme/type";
+import { typeStyle } from "@/theme/typography";
 import { styleEach, themed } from "@/theme/useSkin";
 
 const FACES = {

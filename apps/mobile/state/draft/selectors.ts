@@ -7,7 +7,7 @@ import {
 import { createSelector } from "@reduxjs/toolkit";
 import type { Confirmations } from "@/storage/schema";
 import type { State } from "../makeStore";
-import { selectLatestRules } from "../records/selectors";
+import { selectLatestRules } from "../session/selectors";
 import { everyRuleMarked } from "./confirmations";
 
 export type ChosenRules = TableRules & {

@@ -1,13 +1,13 @@
 import { FULL_CREDITS } from "@blackjack/rules";
 import { hashPassword, passwordMatches } from "@/auth/passwords";
 import { canHash } from "@/auth/pbkdf2";
-import type { IdentityProblem } from "@/services/identity";
+import type { IdentityProblem } from "@/services/google/identity";
 import type { Edit, Profile, Records } from "@/storage/schema";
 import { findAccount, findProfile, readProfile } from "@/storage/workingSet";
-import type { Edges } from "../edges";
+import type { Dependencies } from "../dependencies";
+import { refreshPlan } from "../entitlement/thunks";
 import type { Thunk } from "../makeStore";
 import { oneAtATime } from "../oneAtATime";
-import { refreshPlan } from "../plan/thunks";
 import { drop, put, set } from "../records/edits";
 import { profileOpened, recordsEdited } from "../records/slice";
 import { selectProfile } from "./selectors";
@@ -24,7 +24,7 @@ export type SignInProblem =
 type Who = Pick<Profile, "kind" | "externalId" | "email">;
 
 export function newProfileEdits(
-  { newId, now }: Edges,
+  { newId, now }: Dependencies,
   who: Who,
   id = newId(),
 ): Edit[] {
@@ -53,29 +53,31 @@ const openProfile =
 /** Reads the profile that was signed in when the app last ran. */
 export const resumeProfile =
   (): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { preferences, vault }) => {
+  async (dispatch, _getState, { preferences, database }) => {
     const id = await preferences.get("profileId");
     if (id)
       dispatch(
-        openProfile(await vault.read((select) => readProfile(select, id))),
+        openProfile(await database.read((select) => readProfile(select, id))),
       );
   };
 
 /** Signs in to this person's profile, making it (with `alongside`) the first time. */
 const enter =
   (who: Who, alongside: Edit[] = []): Thunk<Promise<undefined>> =>
-  async (dispatch, _getState, edges) => {
-    const known = await edges.vault.read((select) =>
+  async (dispatch, _getState, dependencies) => {
+    const known = await dependencies.database.read((select) =>
       findProfile(select, who.kind, who.externalId),
     );
-    const id = known?.id ?? edges.newId();
-    edges.vault.save(
+    const id = known?.id ?? dependencies.newId();
+    dependencies.database.save(
       known
         ? [set("profiles", id, { email: who.email })]
-        : [...alongside, ...newProfileEdits(edges, who, id)],
+        : [...alongside, ...newProfileEdits(dependencies, who, id)],
     );
-    const records = await edges.vault.read((select) => readProfile(select, id));
-    await edges.preferences.set("profileId", id);
+    const records = await dependencies.database.read((select) =>
+      readProfile(select, id),
+    );
+    await dependencies.preferences.set("profileId", id);
     dispatch(openProfile(records));
   };
 
@@ -86,9 +88,9 @@ export const continueAsGuest = () =>
   signingIn(enter({ kind: "guest", externalId: null, email: null }));
 
 export const createAccount = (email: string, password: string) =>
-  signingIn(async (dispatch, _getState, { vault, newId, now }) => {
+  signingIn(async (dispatch, _getState, { database, newId, now }) => {
     if (!canHash()) return "needsBuild";
-    if (await vault.read((select) => findAccount(select, email)))
+    if (await database.read((select) => findAccount(select, email)))
       return "emailTaken";
     const account = {
       id: newId(),
@@ -104,9 +106,9 @@ export const createAccount = (email: string, password: string) =>
   });
 
 export const signInWithEmail = (email: string, password: string) =>
-  signingIn(async (dispatch, _getState, { vault }) => {
+  signingIn(async (dispatch, _getState, { database }) => {
     if (!canHash()) return "needsBuild";
-    const account = await vault.read((select) => findAccount(select, email));
+    const account = await database.read((select) => findAccount(select, email));
     if (!(await passwordMatches(password, account)) || !account)
       return "wrongPassword";
     return dispatch(enter({ kind: "local", externalId: account.id, email }));
@@ -132,10 +134,10 @@ export const signOut =
 /** The database removes every record under the profile along with it. */
 export const deleteAccount =
   (): Thunk<Promise<void>> =>
-  async (dispatch, getState, { vault }) => {
+  async (dispatch, getState, { database }) => {
     const profile = selectProfile(getState());
     if (!profile?.externalId) return;
-    vault.save([
+    database.save([
       drop("profiles", profile.id),
       drop("accounts", profile.externalId),
     ]);

@@ -1,4 +1,10 @@
-import { buyPlan } from "@/state/plan/thunks";
+import { buyPlan } from "@/state/entitlement/thunks";
+import {
+  loadRound,
+  loadRoundLines,
+  loadSessionSummary,
+  loadSessions,
+} from "@/state/history/thunks";
 import {
   continueAsGuest,
   createAccount,
@@ -6,16 +12,10 @@ import {
   signInWithEmail,
   signOut,
 } from "@/state/profile/thunks";
-import { recordCard } from "@/state/records/cardThunks";
-import {
-  loadRound,
-  loadRoundLines,
-  loadSessionSummary,
-  loadSessions,
-} from "@/state/records/historyThunks";
-import { saveResult } from "@/state/records/resultThunks";
-import { OPEN_ROUND } from "@/state/records/roundView";
 import { makeSandbox } from "@/state/sandbox";
+import { recordCard } from "@/state/table/cardThunks";
+import { saveResult } from "@/state/table/resultThunks";
+import { OPEN_ROUND } from "@/state/table/roundView";
 import { atTable, pass, STAKE } from "./phone";
 
 const EMAIL = "ada@example.com";
@@ -43,11 +43,11 @@ test("an account deleted with a write pending leaves nothing, and its email star
   await create();
   phone.start();
   phone.finish("win");
-  await phone.vault.flush();
+  await phone.database.flush();
   phone.disk.room = 0;
   phone.deal("me", "5");
   await phone.run(deleteAccount());
-  await expect(phone.vault.flush()).rejects.toThrow("full");
+  await expect(phone.database.flush()).rejects.toThrow("full");
   phone.disk.room = Infinity;
   expect(await phone.stored()).toEqual(guestOnly);
 

@@ -1,9 +1,9 @@
 import { parse } from "csv-parse/sync";
-import { buyPlan } from "@/state/plan/thunks";
-import { exportCsv, ROUNDS_PER_PAGE } from "@/state/records/exportThunks";
-import { splitHand } from "@/state/records/handThunks";
-import { OPEN_ROUND } from "@/state/records/roundView";
-import { startShoeAt } from "@/state/records/shoeThunks";
+import { buyPlan } from "@/state/entitlement/thunks";
+import { exportCsv, ROUNDS_PER_PAGE } from "@/state/history/exportThunks";
+import { splitHand } from "@/state/table/handThunks";
+import { OPEN_ROUND } from "@/state/table/roundView";
+import { startShoeAt } from "@/state/table/shoeThunks";
 import { atTable } from "./phone";
 
 const read = ({ text }) =>

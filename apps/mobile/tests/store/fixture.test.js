@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
+import { exportCsv } from "@/state/history/exportThunks";
+import { loadRound, loadSessions } from "@/state/history/thunks";
 import { continueAsGuest, signInWithEmail } from "@/state/profile/thunks";
-import { exportCsv } from "@/state/records/exportThunks";
-import { loadRound, loadSessions } from "@/state/records/historyThunks";
 import { MIGRATIONS } from "@/storage/migrations";
 import { makePhone } from "./phone";
 

@@ -1,4 +1,4 @@
-import { buyPlan, showDueAd } from "@/state/plan/thunks";
+import { buyPlan, showDueAd } from "@/state/entitlement/thunks";
 import { atTable, pass } from "./phone";
 
 async function adOnLeaving(phone) {

@@ -3,23 +3,23 @@ import { openDatabaseAsync } from "expo-sqlite";
 import { localAds } from "@/services/ads";
 import { localBilling } from "@/services/billing";
 import { draftChanged } from "@/state/draft/slice";
+import { isVip, selectEntitlement } from "@/state/entitlement/selectors";
+import { watchRewardedAd } from "@/state/entitlement/thunks";
 import { makeStore } from "@/state/makeStore";
-import { isVip, selectPlan } from "@/state/plan/selectors";
-import { watchRewardedAd } from "@/state/plan/thunks";
 import { continueAsGuest, resumeProfile } from "@/state/profile/thunks";
-import { recordCard } from "@/state/records/cardThunks";
-import { saveResult } from "@/state/records/resultThunks";
-import { OPEN_ROUND, selectRoundView } from "@/state/records/roundView";
-import { startSession } from "@/state/records/sessionThunks";
-import { undo } from "@/state/records/steps";
-import { openVault } from "@/storage/openVault";
+import { startSession } from "@/state/session/thunks";
+import { recordCard } from "@/state/table/cardThunks";
+import { saveResult } from "@/state/table/resultThunks";
+import { OPEN_ROUND, selectRoundView } from "@/state/table/roundView";
+import { undo } from "@/state/undo/steps";
+import { openDatabase } from "@/storage/openDatabase";
 import { preferences } from "@/storage/preferences";
 import { findEntitlement } from "@/storage/workingSet";
 import { makeDisk } from "./disk";
 
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 
-export { NewerRecordsError, setRecordsAside } from "@/storage/openVault";
+export { NewerRecordsError, setRecordsAside } from "@/storage/openDatabase";
 
 export const HOUR = 60 * 60 * 1000;
 export const DAY = 24 * HOUR;
@@ -40,7 +40,7 @@ export const byId = (records) =>
     ]),
   );
 
-/** The real store and vault, with a clock, a disk and services that a test controls. Not yet launched. */
+/** The real store and database, with a clock, a disk and services that a test controls. Not yet launched. */
 export async function makePhone(bytes) {
   jest.clearAllTimers();
   await AsyncStorage.clear();
@@ -63,17 +63,17 @@ export async function makePhone(bytes) {
     shared: [],
 
     async launch() {
-      const vault = await openVault();
-      phone.vault = vault;
+      const database = await openDatabase();
+      phone.database = database;
       phone.ads = localAds(async () => phone.adBehaviour);
       phone.store = makeStore({
-        vault,
+        database,
         preferences,
         ads: phone.ads,
         billingFor: (profileId) => ({
           ...localBilling({
             readStored: () =>
-              vault.read((select) => findEntitlement(select, profileId)),
+              database.read((select) => findEntitlement(select, profileId)),
             behaviour: async () => phone.billingBehaviour,
             now,
           }),
@@ -94,7 +94,7 @@ export async function makePhone(bytes) {
       await phone.launch();
     },
     async restart() {
-      await phone.vault.flush();
+      await phone.database.flush();
       await phone.crash();
     },
 
@@ -103,7 +103,7 @@ export async function makePhone(bytes) {
     records: () => byId(phone.state().records),
     view: (roundId = OPEN_ROUND) => selectRoundView(phone.state(), roundId),
     hands: () => phone.view().hands.map(({ cards }) => cards.join(" ")),
-    plan: () => selectPlan(phone.state()),
+    plan: () => selectEntitlement(phone.state()),
     credits: () => phone.plan().credits,
     isVip: () => isVip(phone.plan(), phone.time),
     steps: () => phone.state().records.undoActions.length,
@@ -115,7 +115,7 @@ export async function makePhone(bytes) {
         ]),
       ),
     async stored() {
-      await phone.vault.flush();
+      await phone.database.flush();
       return phone.onDisk();
     },
 
@@ -153,6 +153,6 @@ export async function atTable(settings) {
   await phone.launch();
   await phone.run(continueAsGuest());
   phone.start(settings);
-  await phone.vault.flush();
+  await phone.database.flush();
   return phone;
 }

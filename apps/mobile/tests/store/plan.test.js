@@ -3,9 +3,9 @@ import {
   restorePlan,
   showDueAd,
   watchRewardedAd,
-} from "@/state/plan/thunks";
+} from "@/state/entitlement/thunks";
+import { loadRound, loadRoundLines } from "@/state/history/thunks";
 import { continueAsGuest, signOut } from "@/state/profile/thunks";
-import { loadRound, loadRoundLines } from "@/state/records/historyThunks";
 import { atTable, DAY, HOUR, pass } from "./phone";
 
 const NO_CREDIT = { code: "noCredit" };

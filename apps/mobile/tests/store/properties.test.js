@@ -1,33 +1,33 @@
 import { isDeepStrictEqual } from "node:util";
 import { isWin, payoutOf, pipsOf, RANKS, RESULTS } from "@blackjack/rules";
 import fc from "fast-check";
-import { buyPlan } from "@/state/plan/thunks";
+import { buyPlan } from "@/state/entitlement/thunks";
+import { loadRound } from "@/state/history/thunks";
+import { changeRules } from "@/state/session/thunks";
 import {
   changeRank,
   deleteCard,
   moveCard,
   recordCard,
-} from "@/state/records/cardThunks";
+} from "@/state/table/cardThunks";
 import {
   selectHand,
   splitHand,
   splitLate,
   toggleDouble,
   unsplitHand,
-} from "@/state/records/handThunks";
-import { loadRound } from "@/state/records/historyThunks";
-import { canStartDealAt, moveDeal } from "@/state/records/nextDeal";
-import { saveResult } from "@/state/records/resultThunks";
-import { OPEN_ROUND } from "@/state/records/roundView";
-import { changeRules } from "@/state/records/sessionThunks";
+} from "@/state/table/handThunks";
+import { canStartDealAt, moveDeal } from "@/state/table/nextDeal";
+import { saveResult } from "@/state/table/resultThunks";
+import { OPEN_ROUND } from "@/state/table/roundView";
 import {
   changeDecks,
   moveShoeStartTo,
   shuffleAfterRound,
   startShoeAt,
   toggleMissedCards,
-} from "@/state/records/shoeThunks";
-import { selectUndoable } from "@/state/records/steps";
+} from "@/state/table/shoeThunks";
+import { selectUndoable } from "@/state/undo/steps";
 import { readerOf } from "@/storage/sql";
 import { atTable, byId, DAY, pass, TABLES } from "./phone";
 
@@ -150,7 +150,7 @@ const check = (moves, numRuns, holds) =>
 
 /** Opens the round that a move is made on: the open one, or any finished one of any session. */
 async function aim(phone, move) {
-  await phone.vault.flush();
+  await phone.database.flush();
   const finished = phone.disk.rows(
     "SELECT id FROM rounds WHERE result IS NOT NULL ORDER BY id",
   );
@@ -160,7 +160,7 @@ async function aim(phone, move) {
 }
 
 async function readAll(phone) {
-  await phone.vault.flush();
+  await phone.database.flush();
   const select = readerOf(phone.disk.connect());
   const all = {};
   for (const table of TABLES)

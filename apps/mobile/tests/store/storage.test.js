@@ -1,8 +1,8 @@
 import { continueAsGuest } from "@/state/profile/thunks";
-import { splitHand } from "@/state/records/handThunks";
-import { OPEN_ROUND } from "@/state/records/roundView";
-import { closeSession } from "@/state/records/sessionThunks";
-import { shuffleAfterRound, startShoeAt } from "@/state/records/shoeThunks";
+import { closeSession } from "@/state/session/thunks";
+import { splitHand } from "@/state/table/handThunks";
+import { OPEN_ROUND } from "@/state/table/roundView";
+import { shuffleAfterRound, startShoeAt } from "@/state/table/shoeThunks";
 import { MIGRATIONS } from "@/storage/migrations";
 import {
   atTable,
@@ -19,7 +19,7 @@ async function midRound() {
   phone.finish("loss");
   phone.deal("me", "8 8");
   phone.run(shuffleAfterRound(true));
-  await phone.vault.flush();
+  await phone.database.flush();
   return phone;
 }
 
@@ -40,7 +40,7 @@ describe("killed at any statement of a write", () => {
       act(phone);
       const after = phone.records();
       expect(after).not.toEqual(before);
-      phone.vault.flush().then(() => {
+      phone.database.flush().then(() => {
         written = true;
       });
       await pass();

@@ -1,23 +1,23 @@
 import { netOf, outcomesOf, RANKS } from "@blackjack/rules";
 import { parseStake } from "@/lib/amount";
-import { changeRank, deleteCard, recordCard } from "@/state/records/cardThunks";
+import { changeRules } from "@/state/session/thunks";
+import { changeRank, deleteCard, recordCard } from "@/state/table/cardThunks";
 import {
   selectHand,
   splitHand,
   splitLate,
   toggleDouble,
-} from "@/state/records/handThunks";
-import { canStartDealAt, moveDeal } from "@/state/records/nextDeal";
-import { saveResult } from "@/state/records/resultThunks";
-import { OPEN_ROUND } from "@/state/records/roundView";
-import { changeRules } from "@/state/records/sessionThunks";
+} from "@/state/table/handThunks";
+import { canStartDealAt, moveDeal } from "@/state/table/nextDeal";
+import { saveResult } from "@/state/table/resultThunks";
+import { OPEN_ROUND } from "@/state/table/roundView";
 import {
   changeDecks,
   moveShoeStartTo,
   selectLateShoe,
   shuffleAfterRound,
   startShoeAt,
-} from "@/state/records/shoeThunks";
+} from "@/state/table/shoeThunks";
 import { atTable, STAKE } from "./phone";
 
 let phone;

@@ -3,18 +3,18 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Dock, Page } from "@/components/layout/Page";
 import { Button } from "@/components/ui/Button";
-import { useEchoShield } from "@/components/ui/EchoShield";
 import { layout } from "@/components/ui/Panel";
+import { useModal } from "@/components/ui/sheet/useModal";
 import { IconTile } from "@/components/ui/Tile";
 import { Txt } from "@/components/ui/Txt";
-import { useModal } from "@/components/ui/useModal";
+import { useStrayTapGuard } from "@/components/ui/tap/StrayTapGuard";
 import type { LocalAds, ShowingAd } from "@/services/ads";
 
 function Showing({ ad }: { ad: ShowingAd }) {
   const { t } = useTranslation();
   const overlay = useModal(ad.skip);
   const [left, setLeft] = useState(ad.seconds);
-  useEchoShield();
+  useStrayTapGuard();
   useEffect(() => {
     const timer = setInterval(
       () => setLeft((seconds) => Math.max(1, seconds - 1)),

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
+import { watchRewardedAd } from "@/state/entitlement/thunks";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
-import { watchRewardedAd } from "@/state/plan/thunks";
 import type { ShowFailure } from "../common/useFailure";
 
 const FAILURES = {

@@ -1,8 +1,8 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef } from "react";
 import { AppState } from "react-native";
+import { showDueAd } from "@/state/entitlement/thunks";
 import { useAppDispatch } from "@/state/hooks";
-import { showDueAd } from "@/state/plan/thunks";
 
 /** Full-screen ads show on Home alone: when the app opens on it, and on coming back from play. */
 export function useHomeAds() {

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Dock } from "@/components/layout/Page";
 import { Button } from "@/components/ui/Button";
 import { FormError } from "@/components/ui/Note";
+import { exportCsv } from "@/state/history/exportThunks";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
-import { exportCsv } from "@/state/records/exportThunks";
 import type { Session } from "@/storage/schema";
 
 /** Exports one session, or all of them. */

@@ -6,11 +6,8 @@ import { Line, layout, Panel } from "@/components/ui/Panel";
 import { Segments } from "@/components/ui/Segments";
 import { Label, Txt } from "@/components/ui/Txt";
 import { useFormats } from "@/i18n/LanguageProvider";
-import {
-  loadRoundLines,
-  loadSessionSummary,
-} from "@/state/records/historyThunks";
-import { balanceOf } from "@/state/records/selectors";
+import { loadRoundLines, loadSessionSummary } from "@/state/history/thunks";
+import { balanceOf } from "@/state/session/selectors";
 import type { PageQuery } from "@/storage/history";
 import type { Session } from "@/storage/schema";
 import { Pending } from "../common/Pending";

@@ -6,12 +6,12 @@ import { Button } from "@/components/ui/Button";
 import { Line, layout, usePanelStyles } from "@/components/ui/Panel";
 import { Tag } from "@/components/ui/Tag";
 import { IconTile } from "@/components/ui/Tile";
-import { Touch } from "@/components/ui/Touch";
 import { Txt } from "@/components/ui/Txt";
+import { Touch } from "@/components/ui/tap/Touch";
+import { selectEntitlement } from "@/state/entitlement/selectors";
+import { useVip } from "@/state/entitlement/useVip";
 import { useAppSelector } from "@/state/hooks";
-import { selectPlan } from "@/state/plan/selectors";
-import { useVip } from "@/state/plan/useVip";
-import { selectActiveSession } from "@/state/records/selectors";
+import { selectActiveSession } from "@/state/session/selectors";
 import { SPACE, TARGET } from "@/theme/tokens";
 import { useCrowded } from "@/theme/useTextScale";
 import { Banner } from "../ads/Banner";
@@ -30,7 +30,7 @@ const PLACES = [
 function CreditsBadge() {
   const { t } = useTranslation();
   const vip = useVip();
-  const count = useAppSelector((state) => selectPlan(state).credits);
+  const count = useAppSelector((state) => selectEntitlement(state).credits);
   return (
     <Touch onPress={() => router.navigate("/paywall")} style={styles.badge}>
       <Tag

@@ -8,7 +8,7 @@ import { Line } from "@/components/ui/Panel";
 import { Label, Txt } from "@/components/ui/Txt";
 import { useFormats } from "@/i18n/LanguageProvider";
 import { useAppSelector } from "@/state/hooks";
-import { balanceOf, selectLatestSession } from "@/state/records/selectors";
+import { balanceOf, selectLatestSession } from "@/state/session/selectors";
 import type { Session } from "@/storage/schema";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { themed, useSkin } from "@/theme/useSkin";

@@ -4,14 +4,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Scroller } from "@/components/layout/Page";
 import { Button } from "@/components/ui/Button";
-import { useEchoShield } from "@/components/ui/EchoShield";
 import { FormError, Note } from "@/components/ui/Note";
 import { Line, layout } from "@/components/ui/Panel";
 import { IconTile } from "@/components/ui/Tile";
 import { Txt } from "@/components/ui/Txt";
+import { useStrayTapGuard } from "@/components/ui/tap/StrayTapGuard";
+import { selectEntitlement } from "@/state/entitlement/selectors";
+import { buyPlan, loadPlans, restorePlan } from "@/state/entitlement/thunks";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
-import { selectPlan } from "@/state/plan/selectors";
-import { buyPlan, loadPlans, restorePlan } from "@/state/plan/thunks";
 import type { PlanId } from "@/storage/schema";
 import { RewardedAdButton } from "../ads/RewardedAdButton";
 import { goBack } from "../common/goBack";
@@ -34,11 +34,11 @@ export function Paywall() {
   const status = usePlanStatus();
   const plans = useLoaded(loadPlans);
   const busy = useAppSelector((state) => state.status.busy);
-  const credits = useAppSelector((state) => selectPlan(state).credits);
+  const credits = useAppSelector((state) => selectEntitlement(state).credits);
   const [asked, setAsked] = useState<PlanId | "restore" | null>(null);
   const [failure, showFailure] = useFailure();
   const [bought, setBought] = useState(false);
-  useEchoShield();
+  useStrayTapGuard();
 
   async function ask(what: PlanId | "restore") {
     if (bought) return;

@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/i18n/LanguageProvider";
+import { selectEntitlement } from "@/state/entitlement/selectors";
+import { useVip } from "@/state/entitlement/useVip";
 import { useAppSelector } from "@/state/hooks";
-import { selectPlan } from "@/state/plan/selectors";
-import { useVip } from "@/state/plan/useVip";
 
 export function usePlanStatus() {
   const { t } = useTranslation();
   const formats = useFormats();
   const vip = useVip();
-  const { plan, expiresAt, credits } = useAppSelector(selectPlan);
+  const { plan, expiresAt, credits } = useAppSelector(selectEntitlement);
   if (vip && plan && expiresAt)
     return {
       vip,

@@ -9,14 +9,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Scroller } from "@/components/layout/Page";
 import { Button } from "@/components/ui/Button";
-import { useEchoShield } from "@/components/ui/EchoShield";
 import { Line, layout, Panel } from "@/components/ui/Panel";
 import { Segments } from "@/components/ui/Segments";
 import { Tag } from "@/components/ui/Tag";
 import { Txt } from "@/components/ui/Txt";
-import { leftToRight } from "@/lib/isolate";
+import { useStrayTapGuard } from "@/components/ui/tap/StrayTapGuard";
+import { leftToRight } from "@/lib/textDirection";
 import type { ChosenRules } from "@/state/draft/selectors";
-import { unconfirmedIn } from "@/state/records/selectors";
+import { unconfirmedIn } from "@/state/session/selectors";
 import { TARGET } from "@/theme/tokens";
 import { useCrowded } from "@/theme/useTextScale";
 import { goBack } from "../common/goBack";
@@ -97,7 +97,7 @@ function RuleCard({ rule, rules, onChange }: Form & { rule: RuleKey }) {
 export function RulesForm({ rules, onChange }: Form) {
   const { t } = useTranslation();
   const complete = unconfirmedIn(rules).length === 0;
-  useEchoShield();
+  useStrayTapGuard();
   return (
     <Screen
       title={t("rules.title")}

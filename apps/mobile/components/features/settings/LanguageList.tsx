@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Scroller } from "@/components/layout/Page";
-import { useEchoShield } from "@/components/ui/EchoShield";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/Panel";
 import { Tile } from "@/components/ui/Tile";
+import { useStrayTapGuard } from "@/components/ui/tap/StrayTapGuard";
 import { useLanguage } from "@/i18n/LanguageProvider";
 import { LANGUAGE_CODES, LANGUAGES } from "@/i18n/languages";
 import { useAppDispatch } from "@/state/hooks";
@@ -18,7 +18,7 @@ export function LanguageList() {
   const dispatch = useAppDispatch();
   const { tones, muted } = useSkin();
   const { choice, choose } = useLanguage();
-  useEchoShield();
+  useStrayTapGuard();
   const options = [
     { code: "system", name: t("settings.system") },
     ...LANGUAGE_CODES.map((code) => ({ code, name: LANGUAGES[code].name })),

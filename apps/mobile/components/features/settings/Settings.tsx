@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Scroller } from "@/components/layout/Page";
 import { Button } from "@/components/ui/Button";
 import { Panel } from "@/components/ui/Panel";
-import { Sheet } from "@/components/ui/Sheet";
+import { Sheet } from "@/components/ui/sheet/Sheet";
 import { Tile } from "@/components/ui/Tile";
 import { Label, Txt } from "@/components/ui/Txt";
 import { useLanguage } from "@/i18n/LanguageProvider";

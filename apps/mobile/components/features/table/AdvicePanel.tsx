@@ -5,13 +5,13 @@ import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useTints } from "@/components/ui/Panel";
-import { Touch } from "@/components/ui/Touch";
 import { Txt, type Variant } from "@/components/ui/Txt";
-import { unconfirmedIn } from "@/state/records/selectors";
+import { Touch } from "@/components/ui/tap/Touch";
+import { unconfirmedIn } from "@/state/session/selectors";
 import { RADIUS, SPACE, type ToneName } from "@/theme/tokens";
 import { useCrowded } from "@/theme/useTextScale";
 import { PLAY_TONES } from "../common/tones";
-import { fullReason, wordKey } from "./adviceWords";
+import { fullReason, wordKey } from "../strategy/adviceWords";
 import { useRound } from "./roundContext";
 
 const STATE_TONES = {

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useEchoShield } from "@/components/ui/EchoShield";
 import { Pane } from "@/components/ui/Pane";
 import { layout } from "@/components/ui/Panel";
-import { QuickTapSurface } from "@/components/ui/QuickTap";
+import { QuickTapSurface } from "@/components/ui/tap/QuickTap";
+import { useStrayTapGuard } from "@/components/ui/tap/StrayTapGuard";
 import { useCrowding, useTextScale } from "@/theme/useTextScale";
 import { CardRow } from "./CardRow";
 import type { OnCard } from "./CardStrip";
@@ -21,7 +21,7 @@ export function Board({
 }) {
   // Crowded text wraps onto more lines.
   const height = ADVICE_HEIGHT * useTextScale() * useCrowding();
-  useEchoShield();
+  useStrayTapGuard();
   return (
     <QuickTapSurface style={layout.fill}>
       <ScrollView

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 import { useButtonStyles } from "@/components/ui/Button";
 import { useTints } from "@/components/ui/Panel";
-import { Touch, type TouchProps } from "@/components/ui/Touch";
 import { Txt } from "@/components/ui/Txt";
+import { Touch, type TouchProps } from "@/components/ui/tap/Touch";
 import { RADIUS } from "@/theme/tokens";
 import { useCrowded } from "@/theme/useTextScale";
 

@@ -1,8 +1,8 @@
 import { MOST_HANDS } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { QuickTap } from "@/components/ui/QuickTap";
 import { Txt } from "@/components/ui/Txt";
+import { QuickTap } from "@/components/ui/tap/QuickTap";
 import { useAppDispatch } from "@/state/hooks";
 import {
   canSplit,
@@ -12,7 +12,7 @@ import {
   splitHand,
   toggleDouble,
   unsplitHand,
-} from "@/state/records/handThunks";
+} from "@/state/table/handThunks";
 import { RADIUS, TARGET } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
 import { KEY_GAP } from "./metrics";

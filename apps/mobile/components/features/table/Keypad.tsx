@@ -8,9 +8,9 @@ import {
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Direction } from "@/components/ui/Direction";
-import { QuickTap } from "@/components/ui/QuickTap";
 import { Txt } from "@/components/ui/Txt";
-import { recordCard } from "@/state/records/cardThunks";
+import { QuickTap } from "@/components/ui/tap/QuickTap";
+import { recordCard } from "@/state/table/cardThunks";
 import type { RowName } from "@/storage/schema";
 import { RADIUS, TARGET } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Label, Txt } from "@/components/ui/Txt";
-import { ranksOf } from "@/state/records/roundView";
+import { ranksOf } from "@/state/table/roundView";
 import type { RowName } from "@/storage/schema";
 import { ROW_TONES } from "../common/tones";
 import { useTally } from "./roundContext";

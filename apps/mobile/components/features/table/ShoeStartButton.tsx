@@ -5,7 +5,7 @@ import {
   moveShoeStartTo,
   selectLateShoe,
   startShoeAt,
-} from "@/state/records/shoeThunks";
+} from "@/state/table/shoeThunks";
 import { DockButton } from "./DockButton";
 import { useAttempt, useRound, useRoundId } from "./roundContext";
 

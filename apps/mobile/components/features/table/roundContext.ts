@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 import { toast } from "@/components/ui/Toasts";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
+import { useSelectorAfterPaint } from "@/state/StoreProvider";
 import {
   OPEN_ROUND,
   type RoundView,
   selectRoundView,
-} from "@/state/records/roundView";
-import type { Attempt } from "@/state/records/steps";
-import { useSelectorAfterPaint } from "@/state/StoreProvider";
+} from "@/state/table/roundView";
+import type { Attempt } from "@/state/undo/steps";
 
 /** The round that the three rows show: the open one, or a finished one being corrected. */
 export const RoundContext = createContext(OPEN_ROUND);

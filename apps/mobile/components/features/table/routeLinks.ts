@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useMemo } from "react";
 import { useAppStore } from "@/state/hooks";
-import { selectActiveSession } from "@/state/records/selectors";
-import { closeSession } from "@/state/records/sessionThunks";
+import { selectActiveSession } from "@/state/session/selectors";
+import { closeSession } from "@/state/session/thunks";
 import { goBack } from "../common/goBack";
 import type { TableLinks } from "./sheets/TableSheet";
 

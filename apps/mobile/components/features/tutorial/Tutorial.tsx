@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { layout } from "@/components/ui/Panel";
-import { SpotContext } from "@/components/ui/Spotlight";
-import { recordCard } from "@/state/records/cardThunks";
-import { OPEN_ROUND } from "@/state/records/roundView";
+import { SpotContext } from "@/components/ui/tap/Spotlight";
 import { StoreProvider } from "@/state/StoreProvider";
 import { makeSandbox } from "@/state/sandbox";
+import { recordCard } from "@/state/table/cardThunks";
+import { OPEN_ROUND } from "@/state/table/roundView";
 import { ROWS } from "@/storage/schema";
 import { goBack } from "../common/goBack";
 import type { TableLinks } from "../table/sheets/TableSheet";

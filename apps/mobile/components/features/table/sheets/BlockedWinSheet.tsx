@@ -2,12 +2,12 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { FormError } from "@/components/ui/Note";
-import { Sheet } from "@/components/ui/Sheet";
+import { Sheet } from "@/components/ui/sheet/Sheet";
 import { Txt } from "@/components/ui/Txt";
+import { selectEntitlement } from "@/state/entitlement/selectors";
+import { useVip } from "@/state/entitlement/useVip";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
-import { selectPlan } from "@/state/plan/selectors";
-import { useVip } from "@/state/plan/useVip";
-import { type Settlement, saveResult } from "@/state/records/resultThunks";
+import { type Settlement, saveResult } from "@/state/table/resultThunks";
 import { RewardedAdButton } from "../../ads/RewardedAdButton";
 import { useFailure } from "../../common/useFailure";
 
@@ -27,7 +27,9 @@ export function BlockedWinSheet({
 }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const hasCredits = useAppSelector((state) => selectPlan(state).credits > 0);
+  const hasCredits = useAppSelector(
+    (state) => selectEntitlement(state).credits > 0,
+  );
   const payable = useVip() || hasCredits;
   const [failure, showFailure] = useFailure();
 

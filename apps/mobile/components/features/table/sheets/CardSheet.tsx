@@ -2,18 +2,18 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Direction } from "@/components/ui/Direction";
-import { Sheet } from "@/components/ui/Sheet";
-import { Touch } from "@/components/ui/Touch";
+import { Sheet } from "@/components/ui/sheet/Sheet";
 import { Label, Txt } from "@/components/ui/Txt";
+import { Touch } from "@/components/ui/tap/Touch";
 import { useAppDispatch } from "@/state/hooks";
 import {
   changeRank,
   type Destination,
   deleteCard,
   moveCard,
-} from "@/state/records/cardThunks";
-import { canSplitLate, splitLate } from "@/state/records/handThunks";
-import type { Attempt } from "@/state/records/steps";
+} from "@/state/table/cardThunks";
+import { canSplitLate, splitLate } from "@/state/table/handThunks";
+import type { Attempt } from "@/state/undo/steps";
 import { type CardEntry, ROWS } from "@/storage/schema";
 import { SPACE } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { Sheet } from "@/components/ui/Sheet";
+import { Sheet } from "@/components/ui/sheet/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { useRound } from "../roundContext";
 

@@ -9,7 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { Line, layout } from "@/components/ui/Panel";
 import { Segments } from "@/components/ui/Segments";
 import { Label, Txt } from "@/components/ui/Txt";
-import { leftToRight } from "@/lib/isolate";
+import { leftToRight } from "@/lib/textDirection";
 import { SPACE } from "@/theme/tokens";
 import { useCrowded } from "@/theme/useTextScale";
 import { CardFaces } from "../../common/CardFaces";

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { Sheet } from "@/components/ui/Sheet";
+import { Sheet } from "@/components/ui/sheet/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { useAppDispatch } from "@/state/hooks";
 import type { Thunk } from "@/state/makeStore";
-import { OPEN_ROUND } from "@/state/records/roundView";
-import { shuffleAfterRound, startShoeAt } from "@/state/records/shoeThunks";
+import { OPEN_ROUND } from "@/state/table/roundView";
+import { shuffleAfterRound, startShoeAt } from "@/state/table/shoeThunks";
 import { useRound } from "../roundContext";
 
 export function NewShoeSheet({ onClose }: { onClose: () => void }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { Tile } from "@/components/ui/Tile";
 import { useAppDispatch } from "@/state/hooks";
-import { canStartDealAt, dealFrom, moveDeal } from "@/state/records/nextDeal";
-import { ranksOf } from "@/state/records/roundView";
+import { canStartDealAt, dealFrom, moveDeal } from "@/state/table/nextDeal";
+import { ranksOf } from "@/state/table/roundView";
 import type { CardEntry } from "@/storage/schema";
 import { CardFaces } from "../../common/CardFaces";
 import { useRound } from "../roundContext";

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Sheet } from "@/components/ui/Sheet";
+import { Sheet } from "@/components/ui/sheet/Sheet";
 import { Txt } from "@/components/ui/Txt";
 import { useAppSelector } from "@/state/hooks";
 

@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { Direction } from "@/components/ui/Direction";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/Panel";
-import { Sheet } from "@/components/ui/Sheet";
+import { Sheet } from "@/components/ui/sheet/Sheet";
 import { Tile } from "@/components/ui/Tile";
 import { Label, Txt } from "@/components/ui/Txt";
 import { useAppDispatch } from "@/state/hooks";
-import { changeDecks, toggleMissedCards } from "@/state/records/shoeThunks";
+import { changeDecks, toggleMissedCards } from "@/state/table/shoeThunks";
 import { DeckChoice } from "../../common/DeckChoice";
 import { useAttempt, useRound } from "../roundContext";
 

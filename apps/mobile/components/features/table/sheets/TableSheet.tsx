@@ -1,7 +1,7 @@
 import type { CardEntry } from "@/storage/schema";
+import { ChartSheet } from "../../strategy/ChartSheet";
 import { type BlockedWin, BlockedWinSheet } from "./BlockedWinSheet";
 import { CardSheet } from "./CardSheet";
-import { ChartSheet } from "./ChartSheet";
 import { EndSheet } from "./EndSheet";
 import { NewShoeSheet } from "./NewShoeSheet";
 import { NotSavedSheet } from "./NotSavedSheet";

@@ -8,9 +8,9 @@ import {
 import { useState } from "react";
 import { useFormats } from "@/i18n/LanguageProvider";
 import { parseStake } from "@/lib/amount";
-import { dealFrom } from "@/state/records/nextDeal";
-import { bjPayoutOf, type Settlement } from "@/state/records/resultThunks";
-import { handsOf, ranksOf } from "@/state/records/roundView";
+import { dealFrom } from "@/state/table/nextDeal";
+import { bjPayoutOf, type Settlement } from "@/state/table/resultThunks";
+import { handsOf, ranksOf } from "@/state/table/roundView";
 import type { CardEntry } from "@/storage/schema";
 import { useRound } from "../roundContext";
 

@@ -1,0 +1,13 @@
+import type { Entitlement } from "@/storage/schema";
+import type { State } from "../makeStore";
+
+export function selectEntitlement(state: State): Entitlement {
+  const [plan] = state.records.entitlements;
+  if (!plan) throw new Error("Nobody is signed in");
+  return plan;
+}
+
+/** Decided at the moment of use. Expiry writes nothing, so a wrong clock can't erase a plan. */
+export function isVip({ vip, expiresAt }: Entitlement, now: number): boolean {
+  return vip && expiresAt !== null && now < expiresAt;
+}

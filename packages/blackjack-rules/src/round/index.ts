@@ -1,0 +1,19 @@
+export { creditsAfter, FULL_CREDITS } from "./credits";
+export { canRecordSplit, type Hand, handToPlay, MOST_HANDS } from "./hands";
+export {
+  isWin,
+  MAX_STAKE,
+  MAX_START_BALANCE,
+  MONEY_UNIT,
+  type Money,
+  payoutOf,
+  RESULTS,
+  type Result,
+} from "./payout";
+export {
+  HAND_OUTCOMES,
+  type HandOutcome,
+  netOf,
+  outcomesOf,
+  renetted,
+} from "./settle";

@@ -1,0 +1,1 @@
+export { overdrawn, shoeSize, type Unseen, unseenIn } from "./counts";
