@@ -1,6 +1,7 @@
 import type en from "./locales/en.json";
+import type { Untranslated } from "./untranslated";
 
-export type Strings = typeof en;
+export type Strings = typeof en & Untranslated;
 
 type Language = {
   name: string;

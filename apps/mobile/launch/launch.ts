@@ -9,7 +9,7 @@ import { resumeProfile } from "@/state/profile/thunks";
 import { host } from "@/storage/host";
 import { NewerRecordsError, openDatabase } from "@/storage/openDatabase";
 import { preferences } from "@/storage/preferences";
-import { findEntitlement } from "@/storage/workingSet";
+import { findEntitlement } from "@/storage/profiles";
 
 export type Trouble = "otherTab" | "newer" | "damaged" | "insecure";
 export type Launch =

@@ -32,6 +32,7 @@ export function formatsFor(locale: string, rightToLeft: boolean) {
     maximumFractionDigits: 1,
   });
   const day = dates({ dateStyle: "medium" });
+  const clock = dates({ timeStyle: "short" });
   const minute = dates({ dateStyle: "medium", timeStyle: "short" });
 
   // Hermes on iOS has no signDisplay. The isolate keeps a sign on the left of its digits.
@@ -50,6 +51,7 @@ export function formatsFor(locale: string, rightToLeft: boolean) {
     editable: (amount: Money) => ungrouped().format(amount / MONEY_UNIT),
     percent: (share: number) => spaced(percent().format(share)),
     date: (at: number) => spaced(day().format(at)),
+    time: (at: number) => spaced(clock().format(at)),
     dateTime: (at: number) => spaced(minute().format(at)),
   };
 }

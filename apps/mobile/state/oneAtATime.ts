@@ -1,15 +1,15 @@
 import type { Thunk } from "./makeStore";
-import { busyChanged } from "./statusSlice";
+import { busyChanged, type SlowTask } from "./statusSlice";
 
-/** Runs a slow task unless one is under way, so that a double tap has one effect. */
+/** Runs a slow task unless one of its kind is under way, so that a double tap has one effect. */
 export const oneAtATime =
-  <T>(task: Thunk<Promise<T>>): Thunk<Promise<T | "busy">> =>
+  <T>(task: SlowTask, run: Thunk<Promise<T>>): Thunk<Promise<T | "busy">> =>
   async (dispatch, getState) => {
-    if (getState().status.busy) return "busy";
-    dispatch(busyChanged(true));
+    if (getState().status.busy[task]) return "busy";
+    dispatch(busyChanged({ task, busy: true }));
     try {
-      return await dispatch(task);
+      return await dispatch(run);
     } finally {
-      dispatch(busyChanged(false));
+      dispatch(busyChanged({ task, busy: false }));
     }
   };

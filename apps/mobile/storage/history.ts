@@ -1,6 +1,6 @@
 import type { Money, Result } from "@blackjack/rules";
 import type { Round, Session } from "./schema";
-import type { Select } from "./sql";
+import { type Select, selectRecords } from "./sql";
 
 /** Records numbered below `before`, newest first. */
 export type PageQuery = { before: number; limit: number };
@@ -32,8 +32,10 @@ export function readSessions(
   profileId: string,
   { before, limit }: PageQuery,
 ) {
-  return select<Session>(
-    "SELECT * FROM sessions WHERE profileId = ? AND number < ? ORDER BY number DESC LIMIT ?",
+  return selectRecords(
+    select,
+    "sessions",
+    "WHERE profileId = ? AND number < ? ORDER BY number DESC LIMIT ?",
     profileId,
     before,
     limit,
@@ -45,8 +47,10 @@ export async function readSession(
   profileId: string,
   sessionId: string,
 ) {
-  const [session] = await select<Session>(
-    "SELECT * FROM sessions WHERE id = ? AND profileId = ?",
+  const [session] = await selectRecords(
+    select,
+    "sessions",
+    "WHERE id = ? AND profileId = ?",
     sessionId,
     profileId,
   );

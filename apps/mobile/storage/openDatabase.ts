@@ -21,11 +21,12 @@ async function migrate(db: SQLiteDatabase, expectRecords: boolean) {
   if (header.version > MIGRATIONS.length) throw new NewerRecordsError();
   if (header.version < 1 && (expectRecords || header.objects > 0))
     throw new Error("The database has lost its records");
-  for (const [index, sql] of MIGRATIONS.entries()) {
+  for (const [index, step] of MIGRATIONS.entries()) {
     if (index < header.version) continue;
-    await db.withTransactionAsync(() =>
-      db.execAsync(`${sql} PRAGMA user_version = ${index + 1};`),
-    );
+    await db.withTransactionAsync(async () => {
+      await (typeof step === "string" ? db.execAsync(step) : step(db));
+      await db.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
   }
 }
 

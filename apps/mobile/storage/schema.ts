@@ -1,10 +1,10 @@
 import type {
+  Confirmations,
   Decks,
   HandOutcome,
   Money,
   Rank,
   Result,
-  RuleKey,
   TableRules,
 } from "@blackjack/rules";
 
@@ -31,6 +31,8 @@ export type Profile = {
   externalId: string | null;
   email: string | null;
   language: string;
+  /** True for one profile at most. */
+  signedIn: boolean;
   createdAt: Moment;
 };
 
@@ -44,8 +46,6 @@ export type Entitlement = {
   roundsSinceAd: number;
   updatedAt: Moment;
 };
-
-export type Confirmations = Record<RuleKey | "decks", boolean>;
 
 export type RuleSet = TableRules & {
   id: string;
@@ -160,10 +160,24 @@ export type Tables = {
 export type TableName = keyof Tables;
 export type Records = { [T in TableName]: Tables[T][] };
 
-/** One change to one record. Memory and the database apply the same edits. */
-export type Edit = {
-  [T in TableName]:
-    | { op: "put"; table: T; record: Tables[T] }
-    | { op: "set"; table: T; id: string; fields: Partial<Tables[T]> }
-    | { op: "drop"; table: T; id: string };
-}[TableName];
+/** The column that numbers a session's records, from 1 and with no gaps. */
+export const NUMBERED_BY = { rounds: "number", shoes: "index" } as const;
+
+/** Renumbers all of a session's rounds or shoes from one number on, whether or not they are in memory. */
+export type Shift = {
+  op: "shift";
+  table: keyof typeof NUMBERED_BY;
+  sessionId: string;
+  from: number;
+  by: number;
+};
+
+/** One change. Memory and the database apply the same edits. */
+export type Edit =
+  | Shift
+  | {
+      [T in TableName]:
+        | { op: "put"; table: T; record: Tables[T] }
+        | { op: "set"; table: T; id: string; fields: Partial<Tables[T]> }
+        | { op: "drop"; table: T; id: string };
+    }[TableName];

@@ -3,39 +3,65 @@ import type {
   SQLiteDatabase,
   SQLiteStatement,
 } from "expo-sqlite";
-import type { Edit } from "./schema";
+import {
+  type Edit,
+  NUMBERED_BY,
+  type Shift,
+  type TableName,
+  type Tables,
+} from "./schema";
+import { decoded, encoded } from "./tables";
 
-// biome-ignore format: one list
-const BOOLEAN_COLUMNS = ["vip", "h17", "das", "surrender", "rsa", "missedCards", "creditSpent", "shuffleAfter", "deleted"];
-const JSON_COLUMNS = ["confirmed", "doubled", "chosenOutcomes", "payload"];
-
+/** Rows as SQLite gives them. */
 export type Select = <T>(
   sql: string,
   ...values: SQLiteBindValue[]
 ) => Promise<T[]>;
 
-export function readerOf(db: SQLiteDatabase): Select {
-  return async <T>(sql: string, ...values: SQLiteBindValue[]) => {
-    const rows = await db.getAllAsync<Record<string, unknown>>(sql, values);
-    const present = (column: string) => column in (rows[0] ?? {});
-    for (const column of BOOLEAN_COLUMNS.filter(present))
-      for (const row of rows) row[column] = row[column] === 1;
-    for (const column of JSON_COLUMNS.filter(present))
-      for (const row of rows) row[column] = JSON.parse(String(row[column]));
-    return rows as T[];
-  };
+export const readerOf =
+  (db: SQLiteDatabase): Select =>
+  (sql, ...values) =>
+    db.getAllAsync(sql, values);
+
+/** The records of one table. `rest` is what follows the table's name in the query. */
+export async function selectRecords<T extends TableName>(
+  select: Select,
+  table: T,
+  rest: string,
+  ...values: SQLiteBindValue[]
+): Promise<Tables[T][]> {
+  const rows = await select<Record<string, unknown>>(
+    `SELECT * FROM ${table} ${rest}`,
+    ...values,
+  );
+  return rows.map((row) => decoded(table, row));
 }
 
-function bindable(value: unknown): SQLiteBindValue {
-  if (typeof value === "object" && value !== null) return JSON.stringify(value);
-  return value as SQLiteBindValue;
+type Statement = [sql: string, values: SQLiteBindValue[]];
+
+/** SQLite checks a unique number row by row, so the rows pass through the negative numbers. */
+function shiftStatements({ table, sessionId, from, by }: Shift): Statement[] {
+  const number = `"${NUMBERED_BY[table]}"`;
+  return [
+    [
+      `UPDATE ${table} SET ${number} = -(${number} + ?) WHERE sessionId = ? AND ${number} >= ?`,
+      [by, sessionId, from],
+    ],
+    [
+      `UPDATE ${table} SET ${number} = -${number} WHERE sessionId = ? AND ${number} < 0`,
+      [sessionId],
+    ],
+  ];
 }
 
 /** Only table and column names are written into the text; every value is bound. */
-function statementOf(edit: Edit): [sql: string, values: unknown[]] {
+function statementOf(edit: Exclude<Edit, Shift>): Statement {
   if (edit.op === "drop")
     return [`DELETE FROM ${edit.table} WHERE id = ?`, [edit.id]];
-  const fields = edit.op === "put" ? edit.record : edit.fields;
+  const fields = encoded(
+    edit.table,
+    edit.op === "put" ? edit.record : edit.fields,
+  );
   const columns = Object.keys(fields).map((name) => `"${name}"`);
   const marks = columns.map(() => "?");
   const values = Object.values(fields);
@@ -51,16 +77,19 @@ function statementOf(edit: Edit): [sql: string, values: unknown[]] {
   ];
 }
 
+const statementsOf = (edit: Edit) =>
+  edit.op === "shift" ? shiftStatements(edit) : [statementOf(edit)];
+
 /** Returns a function that writes a list of edits whole or not at all, with the count of all edits so far. */
 export function writerOf(db: SQLiteDatabase) {
   const prepared = new Map<string, SQLiteStatement>();
 
-  async function run(sql: string, values: unknown[]) {
+  async function run(sql: string, values: SQLiteBindValue[]) {
     const statement = prepared.get(sql) ?? (await db.prepareAsync(sql));
     // A statement that failed reports its error again when it is next reset.
     prepared.delete(sql);
     try {
-      await statement.executeAsync(values.map(bindable));
+      await statement.executeAsync(values);
     } catch (error) {
       await statement.finalizeAsync().catch(() => {});
       throw error;
@@ -70,7 +99,8 @@ export function writerOf(db: SQLiteDatabase) {
 
   return (edits: readonly Edit[], editsWritten: number) =>
     db.withTransactionAsync(async () => {
-      for (const edit of edits) await run(...statementOf(edit));
+      for (const statement of edits.flatMap(statementsOf))
+        await run(...statement);
       await run("UPDATE progress SET editsWritten = ?", [editsWritten]);
     });
 }

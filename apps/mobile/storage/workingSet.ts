@@ -1,16 +1,5 @@
-import type {
-  Account,
-  CardEntry,
-  Entitlement,
-  Profile,
-  Records,
-  Round,
-  RuleSet,
-  Session,
-  Shoe,
-  UndoAction,
-} from "./schema";
-import type { Select } from "./sql";
+import type { Records, Session, UndoAction } from "./schema";
+import { type Select, selectRecords } from "./sql";
 
 /**
  * The shoes that must be in memory: the given one, those that an undo step
@@ -31,14 +20,16 @@ export async function readShoes(
   sessionId: string,
   indexes: Iterable<number>,
 ) {
-  const wanted = `FROM shoes WHERE sessionId = ? AND "index" IN (SELECT value FROM json_each(?))`;
-  const inWanted = `FROM rounds WHERE shoeId IN (SELECT id ${wanted})`;
+  const wanted = `WHERE sessionId = ? AND "index" IN (SELECT value FROM json_each(?))`;
+  const inWanted = `WHERE shoeId IN (SELECT id FROM shoes ${wanted})`;
   const values = [sessionId, JSON.stringify([...indexes])];
   const [shoes, rounds, cards] = await Promise.all([
-    select<Shoe>(`SELECT * ${wanted}`, ...values),
-    select<Round>(`SELECT * ${inWanted}`, ...values),
-    select<CardEntry>(
-      `SELECT * FROM cards WHERE roundId IN (SELECT id ${inWanted})`,
+    selectRecords(select, "shoes", wanted, ...values),
+    selectRecords(select, "rounds", inWanted, ...values),
+    selectRecords(
+      select,
+      "cards",
+      `WHERE roundId IN (SELECT id FROM rounds ${inWanted})`,
       ...values,
     ),
   ]);
@@ -47,13 +38,17 @@ export async function readShoes(
 
 export async function readSessionHead(select: Select, sessionId: string) {
   const [sessions, ruleSets, undoActions] = await Promise.all([
-    select<Session>("SELECT * FROM sessions WHERE id = ?", sessionId),
-    select<RuleSet>(
-      "SELECT * FROM ruleSets WHERE id = (SELECT ruleSetId FROM sessions WHERE id = ?)",
+    selectRecords(select, "sessions", "WHERE id = ?", sessionId),
+    selectRecords(
+      select,
+      "ruleSets",
+      "WHERE id = (SELECT ruleSetId FROM sessions WHERE id = ?)",
       sessionId,
     ),
-    select<UndoAction>(
-      "SELECT * FROM undoActions WHERE sessionId = ? ORDER BY seq",
+    selectRecords(
+      select,
+      "undoActions",
+      "WHERE sessionId = ? ORDER BY seq",
       sessionId,
     ),
   ]);
@@ -67,11 +62,8 @@ export async function readProfile(
   profileId: string,
 ): Promise<Partial<Records> | null> {
   const [profiles, entitlements, [latest]] = await Promise.all([
-    select<Profile>("SELECT * FROM profiles WHERE id = ?", profileId),
-    select<Entitlement>(
-      "SELECT * FROM entitlements WHERE profileId = ?",
-      profileId,
-    ),
+    selectRecords(select, "profiles", "WHERE id = ?", profileId),
+    selectRecords(select, "entitlements", "WHERE profileId = ?", profileId),
     select<Pick<Session, "id" | "status"> & { lastShoe: number }>(
       `SELECT id, status, (SELECT max("index") FROM shoes WHERE sessionId = sessions.id) AS lastShoe
        FROM sessions WHERE profileId = ? ORDER BY number DESC LIMIT 1`,
@@ -108,33 +100,4 @@ export async function findRound(
     profileId,
   );
   return place;
-}
-
-export async function findProfile(
-  select: Select,
-  kind: Profile["kind"],
-  externalId: string | null,
-) {
-  const [profile] = await select<Profile>(
-    "SELECT * FROM profiles WHERE kind = ? AND externalId IS ?",
-    kind,
-    externalId,
-  );
-  return profile;
-}
-
-export async function findAccount(select: Select, email: string) {
-  const [account] = await select<Account>(
-    "SELECT * FROM accounts WHERE email = ?",
-    email,
-  );
-  return account;
-}
-
-export async function findEntitlement(select: Select, profileId: string) {
-  const [entitlement] = await select<Entitlement>(
-    "SELECT * FROM entitlements WHERE profileId = ?",
-    profileId,
-  );
-  return entitlement;
 }

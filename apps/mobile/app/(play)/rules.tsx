@@ -1,7 +1,7 @@
 import { RulesForm } from "@/components/features/rules/RulesForm";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
+import { changeRules } from "@/state/session/ruleThunks";
 import { selectLatestRules } from "@/state/session/selectors";
-import { changeRules } from "@/state/session/thunks";
 
 export default function RulesRoute() {
   const dispatch = useAppDispatch();

@@ -1,5 +1,4 @@
-import { RULE_KEYS } from "@blackjack/rules";
-import type { Confirmations } from "@/storage/schema";
+import { type Confirmations, RULE_KEYS } from "@blackjack/rules";
 
 /** Marks every rule alike. The deck count is chosen on the form itself, which confirms it. */
 export const everyRuleMarked = (confirmed: boolean) =>

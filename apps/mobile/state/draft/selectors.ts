@@ -1,11 +1,11 @@
 import {
+  type Confirmations,
   type Decks,
   FIRST_RULES,
   RULE_KEYS,
   type TableRules,
 } from "@blackjack/rules";
 import { createSelector } from "@reduxjs/toolkit";
-import type { Confirmations } from "@/storage/schema";
 import type { State } from "../makeStore";
 import { selectLatestRules } from "../session/selectors";
 import { everyRuleMarked } from "./confirmations";

@@ -1,6 +1,5 @@
-import type { Decks, TableRules } from "@blackjack/rules";
+import type { Confirmations, Decks, TableRules } from "@blackjack/rules";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { Confirmations } from "@/storage/schema";
 import { profileOpened } from "../records/slice";
 
 /** What has been changed on the New session form, kept while the player looks elsewhere. */

@@ -30,6 +30,7 @@ const changePlan =
 /** Only an answer that comes in time is stored, so a call that timed out never succeeds later. */
 const askBilling = (call: (billing: BillingService) => Promise<Subscription>) =>
   oneAtATime<BillingOutcome>(
+    "billing",
     async (dispatch, getState, { billingFor, isOffline, now }) => {
       const plan = selectEntitlement(getState());
       if (await isOffline()) return "offline";
@@ -75,6 +76,7 @@ export const refreshPlan =
 
 export const watchRewardedAd = () =>
   oneAtATime<AdOutcome | "offline">(
+    "ad",
     async (dispatch, getState, { ads, isOffline }) => {
       const plan = selectEntitlement(getState());
       if (await isOffline()) return "offline";

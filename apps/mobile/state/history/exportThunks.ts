@@ -27,6 +27,7 @@ async function csvOf(database: Database, profileId: string, only?: Session) {
 /** One session, or all of them. */
 export const exportCsv = (only?: Session) =>
   oneAtATime<"done" | "needsPlan" | "failed">(
+    "export",
     async (_dispatch, getState, { now, shareCsv, database }) => {
       const plan = selectEntitlement(getState());
       if (!isVip(plan, now()) && plan.credits < 1) return "needsPlan";

@@ -2,8 +2,9 @@ import { FULL_CREDITS } from "@blackjack/rules";
 import { hashPassword, passwordMatches } from "@/auth/passwords";
 import { canHash } from "@/auth/pbkdf2";
 import type { IdentityProblem } from "@/services/google/identity";
+import { findAccount, findProfile } from "@/storage/profiles";
 import type { Edit, Profile, Records } from "@/storage/schema";
-import { findAccount, findProfile, readProfile } from "@/storage/workingSet";
+import { readProfile } from "@/storage/workingSet";
 import type { Dependencies } from "../dependencies";
 import { refreshPlan } from "../entitlement/thunks";
 import type { Thunk } from "../makeStore";
@@ -29,7 +30,13 @@ export function newProfileEdits(
   id = newId(),
 ): Edit[] {
   return [
-    put("profiles", { ...who, id, language: "system", createdAt: now() }),
+    put("profiles", {
+      ...who,
+      id,
+      language: "system",
+      signedIn: false,
+      createdAt: now(),
+    }),
     put("entitlements", {
       id: newId(),
       profileId: id,
@@ -82,7 +89,9 @@ const enter =
   };
 
 const signingIn = (task: Thunk<Promise<SignInProblem | undefined>>) =>
-  oneAtATime((dispatch) => dispatch(task).catch(() => "storage" as const));
+  oneAtATime("signIn", (dispatch) =>
+    dispatch(task).catch(() => "storage" as const),
+  );
 
 export const continueAsGuest = () =>
   signingIn(enter({ kind: "guest", externalId: null, email: null }));

@@ -1,6 +1,13 @@
-import type { Edit, Records, TableName, Tables } from "@/storage/schema";
+import {
+  type Edit,
+  NUMBERED_BY,
+  type Records,
+  type Shift,
+  type TableName,
+  type Tables,
+} from "@/storage/schema";
 
-type Identified = { id: string };
+type Identified = { id: string } & Record<string, unknown>;
 
 export const put = <T extends TableName>(table: T, record: Tables[T]) =>
   ({ op: "put", table, record }) as Edit;
@@ -14,8 +21,23 @@ export const set = <T extends TableName>(
 export const drop = (table: TableName, id: string) =>
   ({ op: "drop", table, id }) as Edit;
 
+export const shift = (
+  table: Shift["table"],
+  sessionId: string,
+  from: number,
+  by: number,
+): Edit => ({ op: "shift", table, sessionId, from, by });
+
+function shifted(record: Identified, { table, sessionId, from, by }: Shift) {
+  const number = Number(record[NUMBERED_BY[table]]);
+  return record.sessionId === sessionId && number >= from
+    ? { ...record, [NUMBERED_BY[table]]: number + by }
+    : record;
+}
+
 function edited(list: readonly Identified[], edit: Edit): Identified[] {
   if (edit.op === "put") return [...list, edit.record];
+  if (edit.op === "shift") return list.map((record) => shifted(record, edit));
   if (edit.op === "drop") return list.filter(({ id }) => id !== edit.id);
   return list.map((record) =>
     record.id === edit.id ? { ...record, ...edit.fields } : record,
@@ -33,8 +55,9 @@ export function inverseOf(records: Records, edits: readonly Edit[]): Edit[] {
   return edits
     .map((edit) => {
       if (edit.op === "put") return drop(edit.table, edit.record.id);
-      const list: readonly (Identified & Record<string, unknown>)[] =
-        records[edit.table];
+      if (edit.op === "shift")
+        return shift(edit.table, edit.sessionId, edit.from + edit.by, -edit.by);
+      const list: readonly Identified[] = records[edit.table];
       const before = list.find(({ id }) => id === edit.id);
       if (!before) throw new Error(`No such record in ${edit.table}`);
       if (edit.op === "drop")

@@ -1,5 +1,5 @@
-import { type Money, RULE_KEYS, type RuleKey } from "@blackjack/rules";
-import type { Confirmations, Session, UndoAction } from "@/storage/schema";
+import type { Money } from "@blackjack/rules";
+import type { Session, UndoAction } from "@/storage/schema";
 import type { State } from "../makeStore";
 import { latestSession } from "../records/slice";
 
@@ -28,12 +28,4 @@ export function selectLastStep(
 
 export function balanceOf({ startBalance, net }: Session): Money {
   return startBalance + net;
-}
-
-export function unconfirmedIn({
-  confirmed,
-}: {
-  confirmed: Confirmations;
-}): RuleKey[] {
-  return RULE_KEYS.filter((key) => !confirmed[key]);
 }

@@ -1,6 +1,6 @@
 import type { Money } from "@blackjack/rules";
 import type { Edit, RuleSet, Session } from "@/storage/schema";
-import { type ChosenRules, selectDraftRules } from "../draft/selectors";
+import { selectDraftRules } from "../draft/selectors";
 import { draftUsed } from "../draft/slice";
 import type { State, Thunk } from "../makeStore";
 import { selectProfileId } from "../profile/selectors";
@@ -70,13 +70,4 @@ export const startSession =
     );
     dispatch(recordsTrimmed());
     dispatch(draftUsed());
-  };
-
-/** Applies to the advice at once, and is not an undo step. */
-export const changeRules =
-  (fields: Partial<Omit<ChosenRules, "decks">>): Thunk =>
-  (dispatch, getState) => {
-    const session = selectActiveSession(getState());
-    if (session)
-      dispatch(recordsEdited([set("ruleSets", session.ruleSetId, fields)]));
   };

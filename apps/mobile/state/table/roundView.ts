@@ -1,5 +1,6 @@
 import {
   adviceFor,
+  areSplitAces,
   bustChance,
   type Hand,
   type Rank,
@@ -113,6 +114,13 @@ export const selectRoundView = createSelector(
     };
     const hands = handsOf(cards, round.doubled);
     const upcard = rows.dealer[0]?.rank;
+    const spot = {
+      cards: ranksOf(rows.me),
+      doubled: !!round.doubled[round.currentHand],
+      splitAce: areSplitAces(hands),
+      handsInBox: hands.length,
+      upcard,
+    };
     const unseen = unseenIn(shoe.decks, seen);
     return {
       ...place,
@@ -124,7 +132,8 @@ export const selectRoundView = createSelector(
       nextSeq,
       gaps,
       incomplete: gaps.length > 0 || shoe.missedCards,
-      advice: adviceFor(hands, round.currentHand, upcard, rules),
+      spot,
+      advice: adviceFor(spot, rules),
       bust: bustChance(ranksOf(rows.me), upcard, unseen),
     };
   },

@@ -1,6 +1,5 @@
 import { buyPlan } from "@/state/entitlement/thunks";
 import {
-  loadRound,
   loadRoundLines,
   loadSessionSummary,
   loadSessions,
@@ -14,6 +13,7 @@ import {
 } from "@/state/profile/thunks";
 import { makeSandbox } from "@/state/sandbox";
 import { recordCard } from "@/state/table/cardThunks";
+import { loadRound } from "@/state/table/loadRound";
 import { saveResult } from "@/state/table/resultThunks";
 import { OPEN_ROUND } from "@/state/table/roundView";
 import { atTable, pass, STAKE } from "./phone";

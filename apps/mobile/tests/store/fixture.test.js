@@ -1,13 +1,13 @@
 import { readFileSync } from "node:fs";
 import { exportCsv } from "@/state/history/exportThunks";
-import { loadRound, loadSessions } from "@/state/history/thunks";
+import { loadSessions } from "@/state/history/thunks";
 import { continueAsGuest, signInWithEmail } from "@/state/profile/thunks";
-import { MIGRATIONS } from "@/storage/migrations";
+import { loadRound } from "@/state/table/loadRound";
 import { makePhone } from "./phone";
 
 // Each file holds the same play, written by the app at that schema version. Never rewrite one.
 const FIXTURES = `${__dirname}/../fixtures`;
-const VERSIONS = MIGRATIONS.map((_, index) => index + 1);
+const VERSIONS = [1, 2, 3];
 
 describe.each(VERSIONS)("records of version %i", (version) => {
   let phone;

@@ -2,20 +2,15 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { openDatabaseAsync } from "expo-sqlite";
 import { localAds } from "@/services/ads";
 import { localBilling } from "@/services/billing";
-import { draftChanged } from "@/state/draft/slice";
 import { isVip, selectEntitlement } from "@/state/entitlement/selectors";
 import { watchRewardedAd } from "@/state/entitlement/thunks";
 import { makeStore } from "@/state/makeStore";
 import { continueAsGuest, resumeProfile } from "@/state/profile/thunks";
-import { startSession } from "@/state/session/thunks";
-import { recordCard } from "@/state/table/cardThunks";
-import { saveResult } from "@/state/table/resultThunks";
-import { OPEN_ROUND, selectRoundView } from "@/state/table/roundView";
-import { undo } from "@/state/undo/steps";
 import { openDatabase } from "@/storage/openDatabase";
 import { preferences } from "@/storage/preferences";
-import { findEntitlement } from "@/storage/workingSet";
+import { findEntitlement } from "@/storage/profiles";
 import { makeDisk } from "./disk";
+import { playOn } from "./play";
 
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 
@@ -23,7 +18,7 @@ export { NewerRecordsError, setRecordsAside } from "@/storage/openDatabase";
 
 export const HOUR = 60 * 60 * 1000;
 export const DAY = 24 * HOUR;
-export const STAKE = 10_000;
+export { STAKE } from "./play";
 // biome-ignore format: one list
 export const TABLES = ["accounts", "profiles", "entitlements", "ruleSets", "sessions", "shoes", "rounds", "cards", "undoActions"];
 
@@ -101,8 +96,6 @@ export async function makePhone(bytes) {
     run: (action) => phone.store.dispatch(action),
     state: () => phone.store.getState(),
     records: () => byId(phone.state().records),
-    view: (roundId = OPEN_ROUND) => selectRoundView(phone.state(), roundId),
-    hands: () => phone.view().hands.map(({ cards }) => cards.join(" ")),
     plan: () => selectEntitlement(phone.state()),
     credits: () => phone.plan().credits,
     isVip: () => isVip(phone.plan(), phone.time),
@@ -119,32 +112,13 @@ export async function makePhone(bytes) {
       return phone.onDisk();
     },
 
-    start({ name = "Evening", ...rules } = {}) {
-      phone.run(draftChanged(rules));
-      phone.run(
-        startSession({ name, startBalance: 500_000, defaultStake: STAKE }),
-      );
-    },
-    deal(row, ranks) {
-      for (const rank of ranks.split(" ").filter(Boolean))
-        expect(phone.run(recordCard(OPEN_ROUND, row, rank))).toBeUndefined();
-    },
-    save: (roundId, result, stake = STAKE) =>
-      phone.run(saveResult(roundId, { result, stake })),
-    /** Returns the finished round's id. */
-    finish(result, stake) {
-      const { id } = phone.view().round;
-      expect(phone.save(id, result, stake)).toBeUndefined();
-      return id;
-    },
-    undo: (roundId = OPEN_ROUND) => phone.run(undo(roundId)),
     async watchAd() {
       const outcome = phone.run(watchRewardedAd());
       await pass(3000);
       return outcome;
     },
   };
-  return phone;
+  return Object.assign(phone, playOn(phone));
 }
 
 /** A guest at the table of a new session. */

@@ -4,8 +4,9 @@ import {
   showDueAd,
   watchRewardedAd,
 } from "@/state/entitlement/thunks";
-import { loadRound, loadRoundLines } from "@/state/history/thunks";
+import { loadRoundLines } from "@/state/history/thunks";
 import { continueAsGuest, signOut } from "@/state/profile/thunks";
+import { loadRound } from "@/state/table/loadRound";
 import { atTable, DAY, HOUR, pass } from "./phone";
 
 const NO_CREDIT = { code: "noCredit" };
@@ -137,7 +138,7 @@ describe("VIP", () => {
     await pass(HOUR);
     expect(await purchase).toBe(outcome);
     expect(await phone.stored()).toEqual(before);
-    expect(phone.state().status.busy).toBe(false);
+    expect(Object.values(phone.state().status.busy)).not.toContain(true);
   });
 });
 
@@ -186,7 +187,7 @@ describe("opening a profile asks billing for its plan", () => {
     Object.assign(phone, { offline, time: phone.time + DAY });
     await relaunch(answer ?? (async () => ({ vip, plan, expiresAt })));
     expect(await phone.stored()).toEqual(before);
-    expect(phone.state().status.busy).toBe(false);
+    expect(Object.values(phone.state().status.busy)).not.toContain(true);
   });
 
   test.each([

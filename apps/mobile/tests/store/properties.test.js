@@ -2,8 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { isWin, payoutOf, pipsOf, RANKS, RESULTS } from "@blackjack/rules";
 import fc from "fast-check";
 import { buyPlan } from "@/state/entitlement/thunks";
-import { loadRound } from "@/state/history/thunks";
-import { changeRules } from "@/state/session/thunks";
+import { changeRules } from "@/state/session/ruleThunks";
 import {
   changeRank,
   deleteCard,
@@ -17,6 +16,7 @@ import {
   toggleDouble,
   unsplitHand,
 } from "@/state/table/handThunks";
+import { loadRound } from "@/state/table/loadRound";
 import { canStartDealAt, moveDeal } from "@/state/table/nextDeal";
 import { saveResult } from "@/state/table/resultThunks";
 import { OPEN_ROUND } from "@/state/table/roundView";
@@ -28,7 +28,7 @@ import {
   toggleMissedCards,
 } from "@/state/table/shoeThunks";
 import { selectUndoable } from "@/state/undo/steps";
-import { readerOf } from "@/storage/sql";
+import { readerOf, selectRecords } from "@/storage/sql";
 import { atTable, byId, DAY, pass, TABLES } from "./phone";
 
 const SEED = 21;
@@ -164,7 +164,7 @@ async function readAll(phone) {
   const select = readerOf(phone.disk.connect());
   const all = {};
   for (const table of TABLES)
-    all[table] = await select(`SELECT * FROM ${table}`);
+    all[table] = await selectRecords(select, table, "");
   return byId(all);
 }
 

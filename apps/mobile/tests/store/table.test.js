@@ -1,6 +1,6 @@
 import { netOf, outcomesOf, RANKS } from "@blackjack/rules";
 import { parseStake } from "@/lib/amount";
-import { changeRules } from "@/state/session/thunks";
+import { changeRules } from "@/state/session/ruleThunks";
 import { changeRank, deleteCard, recordCard } from "@/state/table/cardThunks";
 import {
   selectHand,

@@ -1,5 +1,11 @@
 export { creditsAfter, FULL_CREDITS } from "./credits";
-export { canRecordSplit, type Hand, handToPlay, MOST_HANDS } from "./hands";
+export {
+  areSplitAces,
+  canRecordSplit,
+  type Hand,
+  handToPlay,
+  MOST_HANDS,
+} from "./hands";
 export {
   isWin,
   MAX_STAKE,

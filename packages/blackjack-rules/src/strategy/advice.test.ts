@@ -9,16 +9,19 @@ import {
   settingsOf,
 } from "../index";
 
-const advise = (hands, upcard, rules = {}, current = 0) =>
-  adviceFor(
-    hands.split("|").map((hand) => ({
-      cards: hand.split(" ").filter((word) => word && word !== "x2"),
-      doubled: hand.includes("x2"),
-    })),
-    current,
-    upcard,
+function advise(text, upcard, rules = {}) {
+  const hands = text.split("|");
+  return adviceFor(
+    {
+      cards: hands[0].split(" ").filter((word) => word && word !== "x2"),
+      doubled: hands[0].includes("x2"),
+      splitAce: hands[1] === "A",
+      handsInBox: hands.length,
+      upcard,
+    },
     { ...FIRST_RULES, ...rules },
   );
+}
 
 test("all 20,160 reference decisions over 288 rule sets are right", () => {
   const cases = gunzipSync(

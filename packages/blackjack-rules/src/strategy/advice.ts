@@ -1,5 +1,4 @@
 import { type Pips, pipsOf, type Rank } from "../ranks";
-import { areSplitAces, type Hand } from "../round/hands";
 import { isTwoCard21, pairOf, totalOf } from "../totals";
 import { type ChartRow, chartCell, inDoublingRange, type Play } from "./chart";
 import {
@@ -36,14 +35,30 @@ export type Advice =
       decidedBy: RuleKey | null;
     });
 
-type Spot = { hand: Hand; handCount: number; splitAce: boolean; upcard: Pips };
+/** One hand against the dealer, with all that bears on how it may be played. */
+export type Spot = {
+  cards: readonly Rank[];
+  doubled: boolean;
+  /** The hand began as one of two aces that were split. */
+  splitAce: boolean;
+  /** More than one once this hand's box has been split. */
+  handsInBox: number;
+  upcard: Rank | undefined;
+};
+
+type DealtSpot = {
+  hand: Spot;
+  handCount: number;
+  splitAce: boolean;
+  upcard: Pips;
+};
 
 const EVERY_SETTING = RULE_KEYS.flatMap(settingsOf);
 
 function obstacleTo(
   play: Play,
   row: ChartRow,
-  { hand, handCount }: Spot,
+  { hand, handCount }: DealtSpot,
   rules: TableRules,
 ): Obstacle | null {
   const drawn = hand.cards.length > 2;
@@ -57,7 +72,7 @@ function obstacleTo(
   return handCount > 1 && !rules.das ? "noDoubleAfterSplit" : null;
 }
 
-function read(spot: Spot, rules: TableRules): Reading {
+function read(spot: DealtSpot, rules: TableRules): Reading {
   const { hand, handCount, splitAce, upcard } = spot;
   const { best, soft } = totalOf(hand.cards);
   let row: ChartRow = { kind: soft ? "soft" : "hard", figure: best };
@@ -93,11 +108,12 @@ const WIDEST: TableRules = {
   maxHands: 4,
   rsa: true,
   bjPayout: "3:2",
+  peek: "both",
 };
 
 /** A rule that decides the play only together with another, as soft 17 and surrender do for 15 v A. */
 function jointlyDeciding(
-  spot: Spot,
+  spot: DealtSpot,
   rules: TableRules,
   play: Play,
 ): RuleKey | null {
@@ -109,23 +125,18 @@ function jointlyDeciding(
   );
 }
 
-export function adviceFor(
-  hands: readonly Hand[],
-  current: number,
-  upcard: Rank | undefined,
-  rules: TableRules,
-): Advice {
-  const hand = hands[current] ?? { cards: [], doubled: false };
+export function adviceFor(hand: Spot, rules: TableRules): Advice {
+  const { upcard, handsInBox } = hand;
   if (totalOf(hand.cards).best > 21) return { state: "bust" };
-  if (hands.length === 1 && isTwoCard21(hand.cards))
+  if (handsInBox === 1 && isTwoCard21(hand.cards))
     return { state: "blackjack" };
   if (!upcard) return { state: "needsUpcard" };
   if (hand.cards.length < (hand.doubled ? 3 : 2)) return { state: "needsCard" };
 
-  const spot: Spot = {
+  const spot: DealtSpot = {
     hand,
-    handCount: hands.length,
-    splitAce: hand.cards.length === 2 && areSplitAces(hands),
+    handCount: handsInBox,
+    splitAce: hand.splitAce,
     upcard: pipsOf(upcard),
   };
   const reading = read(spot, rules);
@@ -133,7 +144,7 @@ export function adviceFor(
   for (const setting of EVERY_SETTING) {
     if (rules[setting.key] === setting.value) continue;
     // The hands on the table already show that the limit is no lower.
-    if (setting.key === "maxHands" && setting.value < hands.length) continue;
+    if (setting.key === "maxHands" && setting.value < handsInBox) continue;
     const { play } = read(spot, { ...rules, [setting.key]: setting.value });
     if (play !== reading.play) alternatives.push({ setting, play });
   }

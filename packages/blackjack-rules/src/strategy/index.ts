@@ -4,6 +4,7 @@ export {
   adviceFor,
   amongRules,
   type Obstacle,
+  type Spot,
 } from "./advice";
 export { bustChance } from "./bust";
 export {
@@ -14,12 +15,15 @@ export {
   UPCARDS,
 } from "./chart";
 export {
+  type Confirmations,
   DECK_COUNTS,
   type Decks,
   FIRST_RULES,
+  type KnownRules,
   RULE_KEYS,
   type RuleKey,
   type RuleSetting,
   settingsOf,
   type TableRules,
+  unconfirmedIn,
 } from "./tableRules";

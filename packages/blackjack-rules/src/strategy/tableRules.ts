@@ -9,6 +9,7 @@ const RULE_CHOICES = {
   maxHands: [2, 3, 4],
   rsa: [false, true],
   bjPayout: ["3:2", "6:5"],
+  peek: ["both", "ace", "never"],
 } as const;
 
 export type RuleKey = keyof typeof RULE_CHOICES;
@@ -16,6 +17,10 @@ export type TableRules = { [K in RuleKey]: (typeof RULE_CHOICES)[K][number] };
 export type RuleSetting = {
   [K in RuleKey]: { key: K; value: TableRules[K] };
 }[RuleKey];
+
+export type Confirmations = Record<RuleKey | "decks", boolean>;
+/** The rules as the player has set them, and which of them they have confirmed. */
+export type KnownRules = TableRules & { confirmed: Confirmations };
 
 export const RULE_KEYS = Object.keys(RULE_CHOICES) as RuleKey[];
 
@@ -27,8 +32,17 @@ export const FIRST_RULES: TableRules = {
   maxHands: 4,
   rsa: false,
   bjPayout: "3:2",
+  peek: "both",
 };
 
 export function settingsOf(key: RuleKey): RuleSetting[] {
   return RULE_CHOICES[key].map((value) => ({ key, value }) as RuleSetting);
+}
+
+export function unconfirmedIn({
+  confirmed,
+}: {
+  confirmed: Confirmations;
+}): RuleKey[] {
+  return RULE_KEYS.filter((key) => !confirmed[key]);
 }

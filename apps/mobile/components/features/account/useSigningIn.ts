@@ -6,7 +6,7 @@ import { useFailure } from "../common/useFailure";
 /** Runs a way of signing in, and words its failure. Success needs nothing: the routes follow the profile. */
 export function useSigningIn() {
   const dispatch = useAppDispatch();
-  const busy = useAppSelector((state) => state.status.busy);
+  const busy = useAppSelector((state) => state.status.busy.signIn);
   const [error, showFailure] = useFailure();
 
   async function run(

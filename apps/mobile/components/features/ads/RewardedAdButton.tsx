@@ -21,7 +21,9 @@ export function RewardedAdButton({
 }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const busy = useAppSelector((state) => state.status.busy);
+  const busy = useAppSelector(
+    (state) => state.status.busy.ad || state.status.busy.billing,
+  );
 
   async function watch() {
     showFailure(null);

@@ -12,7 +12,7 @@ import type { Session } from "@/storage/schema";
 export function ExportButton({ session }: { session?: Session }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const busy = useAppSelector((state) => state.status.busy);
+  const busy = useAppSelector((state) => state.status.busy.export);
   const [failed, setFailed] = useState(false);
 
   async function run() {

@@ -1,4 +1,4 @@
-import { MONEY_UNIT } from "@blackjack/rules";
+import { MONEY_UNIT, unconfirmedIn } from "@blackjack/rules";
 import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,7 +14,7 @@ import { ownDirection } from "@/lib/textDirection";
 import { selectDraftRules } from "@/state/draft/selectors";
 import { type Draft, draftChanged } from "@/state/draft/slice";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
-import { selectLatestSession, unconfirmedIn } from "@/state/session/selectors";
+import { selectLatestSession } from "@/state/session/selectors";
 import { startSession } from "@/state/session/thunks";
 import { DeckChoice } from "../common/DeckChoice";
 import { Screen } from "../common/Screen";

@@ -33,7 +33,7 @@ export function Paywall() {
   const navigation = useNavigation();
   const status = usePlanStatus();
   const plans = useLoaded(loadPlans);
-  const busy = useAppSelector((state) => state.status.busy);
+  const busy = useAppSelector((state) => state.status.busy.billing);
   const credits = useAppSelector((state) => selectEntitlement(state).credits);
   const [asked, setAsked] = useState<PlanId | "restore" | null>(null);
   const [failure, showFailure] = useFailure();

@@ -3,6 +3,7 @@ import {
   type RuleKey,
   type RuleSetting,
   settingsOf,
+  unconfirmedIn,
 } from "@blackjack/rules";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
@@ -16,7 +17,6 @@ import { Txt } from "@/components/ui/Txt";
 import { useStrayTapGuard } from "@/components/ui/tap/StrayTapGuard";
 import { leftToRight } from "@/lib/textDirection";
 import type { ChosenRules } from "@/state/draft/selectors";
-import { unconfirmedIn } from "@/state/session/selectors";
 import { TARGET } from "@/theme/tokens";
 import { useCrowded } from "@/theme/useTextScale";
 import { goBack } from "../common/goBack";

@@ -1,4 +1,12 @@
-import { amongRules, type HandKind, type Play } from "@blackjack/rules";
+import {
+  adviceFor,
+  amongRules,
+  type HandKind,
+  type KnownRules,
+  type Play,
+  type Spot,
+  unconfirmedIn,
+} from "@blackjack/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,19 +14,25 @@ import { Segments } from "@/components/ui/Segments";
 import { Sheet } from "@/components/ui/sheet/Sheet";
 import { Tag } from "@/components/ui/Tag";
 import { Txt } from "@/components/ui/Txt";
-import { unconfirmedIn } from "@/state/session/selectors";
 import { SPACE } from "@/theme/tokens";
 import { PLAY_TONES } from "../common/tones";
-import { useRound } from "../table/roundContext";
 import { alternativeText, reasonText } from "./adviceWords";
 import { ChartGrid, PLAY_LETTERS } from "./ChartGrid";
 
 const KINDS: readonly HandKind[] = ["hard", "soft", "pair"];
 const PLAYS = Object.keys(PLAY_LETTERS) as Play[];
 
-export function ChartSheet({ onClose }: { onClose: () => void }) {
+export function ChartSheet({
+  spot,
+  rules,
+  onClose,
+}: {
+  spot: Spot;
+  rules: KnownRules;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
-  const { advice, rules } = useRound((view) => view);
+  const advice = adviceFor(spot, rules);
   const current = advice.state === "play" ? advice : null;
   const [kind, setKind] = useState(current?.row.kind ?? "hard");
   const unconfirmed = unconfirmedIn(rules);

@@ -37,7 +37,8 @@ function decidingRule(t: TFunction, key: RuleKey, rules: TableRules): string {
 
 function conditionOf({ key, value }: RuleSetting) {
   if (key === "doubleOn") return value === "any" ? "doubleAny" : "doubleRange";
-  if (key === "maxHands" || key === "bjPayout") return "maxHands";
+  if (key === "maxHands" || key === "bjPayout" || key === "peek")
+    return "maxHands";
   return `${key}${value ? "On" : "Off"}` as const;
 }
 

@@ -1,4 +1,5 @@
 import type { Advice } from "@blackjack/rules";
+import { unconfirmedIn } from "@blackjack/rules";
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import type { TFunction } from "i18next";
 import { useEffect, useMemo } from "react";
@@ -7,7 +8,6 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useTints } from "@/components/ui/Panel";
 import { Txt, type Variant } from "@/components/ui/Txt";
 import { Touch } from "@/components/ui/tap/Touch";
-import { unconfirmedIn } from "@/state/session/selectors";
 import { RADIUS, SPACE, type ToneName } from "@/theme/tokens";
 import { useCrowded } from "@/theme/useTextScale";
 import { PLAY_TONES } from "../common/tones";

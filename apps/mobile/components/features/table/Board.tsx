@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Pane } from "@/components/ui/Pane";
 import { layout } from "@/components/ui/Panel";
 import { QuickTapSurface } from "@/components/ui/tap/QuickTap";
+import { QuickTapScroller } from "@/components/ui/tap/QuickTapScroller";
 import { useStrayTapGuard } from "@/components/ui/tap/StrayTapGuard";
 import { useCrowding, useTextScale } from "@/theme/useTextScale";
 import { CardRow } from "./CardRow";
@@ -24,17 +25,14 @@ export function Board({
   useStrayTapGuard();
   return (
     <QuickTapSurface style={layout.fill}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.rows}
-      >
+      <QuickTapScroller contentContainerStyle={styles.rows}>
         <CardRow row="dealer" onCard={onCard} />
         <View style={{ height }}>
           <Pane style={styles.line}>{panels}</Pane>
         </View>
         <CardRow row="me" onCard={onCard} />
         <CardRow row="others" onCard={onCard} />
-      </ScrollView>
+      </QuickTapScroller>
       <View style={[styles.line, styles.dock]}>{dock}</View>
     </QuickTapSurface>
   );

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { loadRound } from "@/state/history/thunks";
 import { useAppSelector } from "@/state/hooks";
+import { loadRound } from "@/state/table/loadRound";
 import { Pending } from "../common/Pending";
 import { Screen } from "../common/Screen";
 import { useLoaded } from "../common/useLoaded";

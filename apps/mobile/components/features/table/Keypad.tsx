@@ -66,6 +66,7 @@ export function Keypad({ row }: { row: RowName }) {
                   ? undefined
                   : t("table.addCard", { row: t(`row.${row}`), rank })
               }
+              repeats
               onTap={() => record(rank)}
               style={[styles.key, rank === "10" && styles.wide]}
             >

@@ -1,4 +1,4 @@
-import { shoeSize } from "@blackjack/rules";
+import { shoeSize, unconfirmedIn } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { TopBar } from "@/components/layout/TopBar";
@@ -6,7 +6,6 @@ import { Tag } from "@/components/ui/Tag";
 import { Txt } from "@/components/ui/Txt";
 import { Touch, type TouchProps } from "@/components/ui/tap/Touch";
 import { useAppSelector } from "@/state/hooks";
-import { unconfirmedIn } from "@/state/session/selectors";
 import { SPACE, TARGET, type ToneName } from "@/theme/tokens";
 import { useCrowded } from "@/theme/useTextScale";
 import { useRound, useTally } from "./roundContext";

@@ -92,6 +92,7 @@ export function UndoButton({
     <QuickTap
       testID="undo"
       disabled={!possible}
+      repeats
       onTap={undoStep}
       style={[dockStyles.button, buttons.outlined, width]}
     >

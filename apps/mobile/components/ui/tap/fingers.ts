@@ -30,6 +30,8 @@ export type QuickTapProps = Pick<
 > & {
   onTap: () => void;
   disabled?: boolean;
+  /** Two quick taps are meant as two, as on a card key. */
+  repeats?: boolean;
   children: ReactNode;
 };
 

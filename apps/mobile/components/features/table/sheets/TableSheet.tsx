@@ -1,5 +1,6 @@
 import type { CardEntry } from "@/storage/schema";
 import { ChartSheet } from "../../strategy/ChartSheet";
+import { useRound } from "../roundContext";
 import { type BlockedWin, BlockedWinSheet } from "./BlockedWinSheet";
 import { CardSheet } from "./CardSheet";
 import { EndSheet } from "./EndSheet";
@@ -32,6 +33,7 @@ export function TableSheet({
   open: (sheet: OpenSheet | null) => void;
   links: TableLinks;
 }) {
+  const { spot, rules } = useRound((view) => view);
   const close = () => open(null);
   switch (sheet.kind) {
     case "card":
@@ -61,7 +63,7 @@ export function TableSheet({
         />
       );
     case "chart":
-      return <ChartSheet onClose={close} />;
+      return <ChartSheet spot={spot} rules={rules} onClose={close} />;
     case "shoe":
       return <ShoeSheet onRound={links.round} onClose={close} />;
     case "newShoe":
