@@ -1,7 +1,13 @@
-import { MONEY_UNIT, type Money, type Result } from "@blackjack/rules";
+import {
+  MONEY_UNIT,
+  type Money,
+  type Rank,
+  type Result,
+  type Rows,
+} from "@blackjack/rules";
 import { unparse } from "papaparse";
 
-export type CsvRound = {
+export type CsvRound = Rows & {
   /** Of the session. */
   name: string;
   shoe: number;
@@ -9,9 +15,6 @@ export type CsvRound = {
   stake: Money;
   result: Result;
   payout: Money | null;
-  dealer: string;
-  me: string;
-  others: string;
   createdAt: number;
 };
 
@@ -24,8 +27,10 @@ const lines = (rows: unknown[][]) =>
   rows.length === 0 ? "" : `${unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
 
 /** Brackets stop a spreadsheet from reading "10 6" as a date. */
-const bracketed = (hands: string) =>
-  hands && `[${hands.replaceAll("|", "] [")}]`;
+function bracketed(...hands: Rank[][]) {
+  const text = hands.map((ranks) => `[${ranks.join(" ")}]`).join(" ");
+  return text === "[]" ? "" : text;
+}
 
 export const csvHeader = () => BYTE_ORDER_MARK + lines([COLUMNS]);
 
@@ -39,7 +44,7 @@ export function csvRounds(rounds: readonly CsvRound[]): string {
       round.result,
       round.payout === null ? null : round.payout / MONEY_UNIT,
       bracketed(round.dealer),
-      bracketed(round.me),
+      bracketed(...round.hands),
       bracketed(round.others),
       new Date(round.createdAt).toISOString(),
     ]),

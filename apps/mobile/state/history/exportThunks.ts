@@ -1,6 +1,6 @@
 import { csvHeader, csvRounds } from "@/lib/csv";
 import type { Database } from "@/storage/database";
-import { type Place, readRoundsAfter } from "@/storage/history";
+import { type Place, readRoundsAfter } from "@/storage/roundLines";
 import type { Session } from "@/storage/schema";
 import { isVip, selectEntitlement } from "../entitlement/selectors";
 import { oneAtATime } from "../oneAtATime";

@@ -1,10 +1,10 @@
 import {
   type PageQuery,
   readBalances,
-  readRoundLines,
   readSession,
   readSessions,
 } from "@/storage/history";
+import { readRoundLines } from "@/storage/roundLines";
 import type { Select } from "@/storage/sql";
 import type { Thunk } from "../makeStore";
 import { selectProfileId } from "../profile/selectors";

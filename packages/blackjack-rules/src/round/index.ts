@@ -16,6 +16,7 @@ export {
   RESULTS,
   type Result,
 } from "./payout";
+export { type ResultName, type Rows, resultNameOf, rowsOf } from "./rows";
 export {
   HAND_OUTCOMES,
   type HandOutcome,

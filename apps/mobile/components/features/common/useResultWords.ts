@@ -1,4 +1,4 @@
-import type { Money, Result } from "@blackjack/rules";
+import type { Money, Result, ResultName } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/i18n/LanguageProvider";
 
@@ -6,7 +6,7 @@ export function useResultWords() {
   const { t } = useTranslation();
   const formats = useFormats();
   return {
-    headline(result: Result, payout: Money | null) {
+    headline(result: ResultName, payout: Money | null) {
       const word = t(`result.${result}`);
       return payout === null ? word : `${word} ${formats.change(payout)}`;
     },

@@ -1,3 +1,4 @@
+import { resultNameOf } from "@blackjack/rules";
 import { router } from "expo-router";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,22 +9,22 @@ import { Tag } from "@/components/ui/Tag";
 import { Txt } from "@/components/ui/Txt";
 import { Touch } from "@/components/ui/tap/Touch";
 import { useFormats } from "@/i18n/LanguageProvider";
-import type { RoundLine } from "@/storage/history";
+import type { RoundLine } from "@/storage/roundLines";
 import { SPACE, TARGET } from "@/theme/tokens";
 import { CardFaces } from "../common/CardFaces";
 import { RESULT_TONES } from "../common/tones";
 import { useResultWords } from "../common/useResultWords";
 
-function RowCards({ name, hands }: { name: string; hands: string }) {
+function RowCards({ name, hands }: { name: string; hands: string[][] }) {
   return (
     <Line style={styles.hands}>
       <Txt variant="small">{name}</Txt>
-      {hands.split("|").map((hand, place) => (
+      {hands.map((hand, place) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: a hand has only its place
         <Fragment key={place}>
           {place > 0 && <Txt variant="small">/</Txt>}
-          {hand ? (
-            <CardFaces ranks={hand.split(" ")} />
+          {hand.length > 0 ? (
+            <CardFaces ranks={hand} />
           ) : (
             <Txt variant="small">–</Txt>
           )}
@@ -54,12 +55,12 @@ export function RoundRow({ round }: { round: RoundLine }) {
           </Txt>
           <Tag
             tone={RESULT_TONES[result]}
-            label={words.headline(result, payout)}
+            label={words.headline(resultNameOf(result, round), payout)}
           />
         </Line>
         <Line style={styles.cards}>
-          <RowCards name={t("row.dealer")} hands={round.dealer} />
-          <RowCards name={t("row.me")} hands={round.me} />
+          <RowCards name={t("row.dealer")} hands={[round.dealer]} />
+          <RowCards name={t("row.me")} hands={round.hands} />
         </Line>
         <Txt variant="fine" ink="muted">
           {facts.filter(Boolean).join(" · ")}
