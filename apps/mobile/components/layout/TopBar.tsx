@@ -17,6 +17,7 @@ export function TopBar({
       {onBack ? (
         <IconButton
           testID="back"
+          anchor="back"
           icon="chevron-left"
           label={t("common.back")}
           onPress={onBack}

@@ -59,7 +59,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { act: dismiss } = useSpot(undefined, onClose);
+  const { act: dismiss } = useSpot("closeSheet", onClose);
   const overlay = useModal(dismiss, useIsFocused());
   const { offset, handlers } = useDragToClose(dismiss);
   // Large text would leave a pinned footer no room above it.
@@ -101,6 +101,7 @@ export function Sheet({
             </View>
             <IconButton
               testID="back"
+              anchor="closeSheet"
               icon="x"
               label={t("common.close")}
               onPress={onClose}

@@ -62,13 +62,14 @@ export function QuickTapSurface(props: ViewProps) {
 /** A control that acts when a finger lifts on it, whatever other fingers are doing. */
 export function QuickTap({
   onTap,
+  anchor,
   disabled,
   style,
   children,
   ...rest
 }: QuickTapProps) {
   const targets = useContext(TargetsContext);
-  const { fire, ring } = useTapAction(rest.testID, onTap, disabled);
+  const { fire, ring } = useTapAction(anchor, onTap, disabled);
   const [pressed, showPressed] = useState(false);
   const view = useRef<View>(null);
   const [target] = useState<TapTarget>(() => ({

@@ -15,12 +15,13 @@ export const QuickTapSurface = View;
 
 export function QuickTap({
   onTap,
+  anchor,
   disabled,
   style,
   children,
   ...rest
 }: QuickTapProps) {
-  const { fire, ring } = useTapAction(rest.testID, onTap, disabled);
+  const { fire, ring } = useTapAction(anchor, onTap, disabled);
   return (
     <View
       ref={(view) => {

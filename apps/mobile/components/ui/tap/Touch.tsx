@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { PRESSED_OPACITY } from "@/theme/tokens";
-import { useSpot } from "./Spotlight";
+import { type Anchor, useSpot } from "./Spotlight";
 import { notePress } from "./StrayTapGuard";
 
 export type TouchProps = Omit<
@@ -15,13 +15,20 @@ export type TouchProps = Omit<
   "style" | "children" | "onPress"
 > & {
   onPress: () => void;
+  anchor?: Anchor;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
 
 /** The base of every ordinary control. */
-export function Touch({ onPress, style, children, ...rest }: TouchProps) {
-  const { act, ring } = useSpot(rest.testID, onPress);
+export function Touch({
+  onPress,
+  anchor,
+  style,
+  children,
+  ...rest
+}: TouchProps) {
+  const { act, ring } = useSpot(anchor, onPress);
   return (
     <Pressable
       role="button"

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import type { ViewProps } from "react-native";
+import type { Anchor } from "./Spotlight";
 
 /** A finger that travels further than this is swiping. */
 const SWIPE_PX = 24;
@@ -29,6 +30,7 @@ export type QuickTapProps = Pick<
   | "aria-checked"
 > & {
   onTap: () => void;
+  anchor?: Anchor;
   disabled?: boolean;
   /** Two quick taps are meant as two, as on a card key. */
   repeats?: boolean;

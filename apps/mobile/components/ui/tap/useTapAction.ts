@@ -1,14 +1,13 @@
 import { useLayoutEffect, useRef, useState } from "react";
-import type { QuickTapProps } from "./fingers";
-import { useSpot } from "./Spotlight";
+import { type Anchor, useSpot } from "./Spotlight";
 
 /** `fire` stays the same function, and does what the control's latest props and the tutorial say. */
 export function useTapAction(
-  testID: QuickTapProps["testID"],
+  anchor: Anchor | undefined,
   onTap: () => void,
   disabled?: boolean,
 ) {
-  const { act, ring } = useSpot(testID, disabled ? () => {} : onTap);
+  const { act, ring } = useSpot(anchor, disabled ? () => {} : onTap);
   const latest = useRef(act);
   const [fire] = useState(() => () => latest.current());
   useLayoutEffect(() => {
