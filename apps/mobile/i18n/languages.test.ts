@@ -80,7 +80,7 @@ test.each([
   ["system", ["zh-Hans-HK"], "zh-Hans", "zh-Hans-HK"],
   ["system", ["fi-FI", "sv-FI"], "sv", "sv-FI"],
   ["system", ["fi-FI"], "en", "en"],
-  ["system", ["ar-EG"], "ar", "ar-EG-u-nu-latn"],
+  ["system", ["ar-EG"], "ar", "ar-EG"],
   ["es", ["en-GB"], "es", "es"],
 ])("the choice %s on %j gives %s", (choice, tags, code, locale) => {
   expect(resolveLanguage(choice, tags)).toEqual({ code, locale });

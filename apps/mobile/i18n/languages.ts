@@ -8,8 +8,6 @@ type Language = {
   /** League Spartan covers Latin scripts only. */
   latin?: true;
   rightToLeft?: true;
-  /** Some of its regions would write amounts in other digits than those on the cards. */
-  ownDigits?: true;
   /** Evaluated only when the language is used. */
   strings: () => object;
 };
@@ -31,7 +29,7 @@ const TABLE = {
   ru: { name: "Русский", strings: () => require("./locales/ru.json") },
   uk: { name: "Українська", strings: () => require("./locales/uk.json") },
   tr: { name: "Türkçe", latin: true, strings: () => require("./locales/tr.json") },
-  ar: { name: "العربية", rightToLeft: true, ownDigits: true, strings: () => require("./locales/ar.json") },
+  ar: { name: "العربية", rightToLeft: true, strings: () => require("./locales/ar.json") },
   he: { name: "עברית", rightToLeft: true, strings: () => require("./locales/he.json") },
   hi: { name: "हिन्दी", strings: () => require("./locales/hi.json") },
   th: { name: "ไทย", strings: () => require("./locales/th.json") },
@@ -72,6 +70,5 @@ export function resolveLanguage(
   const variant = systemTags
     .find((tag) => codeOf(tag) === code)
     ?.match(/^[a-z]+(-[A-Z][a-z]{3})?(-[A-Z]{2}|-\d{3})?/);
-  const digits = LANGUAGES[code].ownDigits ? "-u-nu-latn" : "";
-  return { code, locale: (variant?.[0] ?? code) + digits };
+  return { code, locale: variant?.[0] ?? code };
 }

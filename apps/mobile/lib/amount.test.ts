@@ -1,4 +1,4 @@
-import { parseBalance, parseStake } from "./amount";
+import { parseBalance, parseExtra, parseStake } from "./amount";
 
 test.each([
   ["12.5", 12_500],
@@ -80,4 +80,32 @@ test.each(
     expect(parseStake((value / 1000).toLocaleString(locale), locale)).toEqual({
       value,
     });
+});
+
+// biome-ignore format: a table
+test.each([
+  ["$10", 10], ["10 €", 10], ["10,-", 10], ["1000円", 1000], ["￥１０００", 1000], ["£2.50", 2.5], ["$.50", 0.5],
+  ["R$ 1.000,50", 1000.5], ["€ 1.000,–", 1000], ["Fr. 10.-", 10], ["10:-", 10], ["Rs. 500/-", 500], ["100,- Kč", 100],
+  ["25 zł", 25], ["50 kr", 50], ["100 руб.", 100], ["5000원", 5000], ["10 usd", 10], ["+$5", 5], ["₪١٠", 10],
+])("%j, with its currency, is %d", (text, units) => {
+  for (const locale of ["en", "de"])
+    expect(parseStake(text, locale)).toEqual({ value: units * 1000 });
+});
+
+// biome-ignore format: a table
+test.each([
+  ["-$10", "negative"], ["$-10", "negative"], ["$", "notNumber"], ["10k", "notNumber"], ["$5m", "notNumber"],
+  ["1万円", "notNumber"], ["50¢", "notNumber"], ["10€50", "notNumber"], ["10-", "notNumber"], ["1O", "notNumber"],
+])("%j is not read as another amount", (text, problem) => {
+  expect(parseStake(text, "en")).toEqual({ problem });
+});
+
+test.each([
+  [" ", { value: 0 }],
+  ["0", { value: 0 }],
+  ["1,000,000,000", { value: 1_000_000_000_000 }],
+  ["1000000000.01", { problem: "extraTooLarge" }],
+  ["x", { problem: "notNumber" }],
+])("the side bet %j gives %j", (text, parsed) => {
+  expect(parseExtra(text, "en")).toEqual(parsed);
 });

@@ -4,6 +4,7 @@ import {
   MONEY_UNIT,
   type Money,
 } from "@blackjack/rules";
+import { latinDigits } from "./digits";
 
 export type AmountProblem =
   | "blank"
@@ -13,35 +14,45 @@ export type AmountProblem =
   | "ambiguous"
   | "stakeZero"
   | "stakeTooLarge"
-  | "balanceTooLarge";
+  | "balanceTooLarge"
+  | "extraTooLarge";
 
 export type Parsed<T, Problem> =
   { value: T; problem?: undefined } | { problem: Problem; value?: undefined };
 export type ParsedAmount = Parsed<Money, AmountProblem>;
 
+export const MAX_EXTRA: Money = 1_000_000_000 * MONEY_UNIT;
+
 const LONGEST_AMOUNT = 40;
-/** The zero of Arabic-Indic, Persian, Devanagari and Thai digits. */
-const ZEROS = [0x660, 0x6f0, 0x966, 0xe50];
+/** A list, since other letters can change the amount: "10k", "1万" and "50¢" are not 10, 1 and 50. */
+const CURRENCY = [
+  "(?:us|ca?|au?|nz|hk|nt|mx|s|r)?\\$|[£¥฿\\u20a0-\\u20c1]",
+  "usd|eur|gbp|chf|cad|aud|nzd|brl|mxn|sek|nok|dkk|pln|czk|ron|rub|uah|try|ils|aed|sar|egp|inr|thb|vnd|idr|jpy|krw|cny|rmb|twd|hkd|sgd",
+  '(?:kr|fr|rs|rp|руб|грн|रु)\\.?|zł|kč|lei|tl|đ|บาท|円|元|圓|块|塊|원|ر[يی]ال|درهم|دينار|جنيه|ש["״]ח',
+].join("|");
+const CURRENCY_BEFORE = new RegExp(`^([-−–+]?) ?(?:${CURRENCY}) ?(?=.)`, "i");
+const CURRENCY_AFTER = new RegExp(`([\\d.,−–—-]) ?(?:${CURRENCY})$`, "i");
 /** Thousands in threes, or in twos above the first three as in India. */
 const GROUPED = /^[1-9]\d{0,2}([., ])(?:\d{3}\1|\d{2}\1)*\d{3}$/;
 
 /** Plain digits, with "." for any mark that can only be decimal and " " for any that can only group. */
 function plain(text: string): string {
-  return text
-    .normalize("NFKC")
+  return latinDigits(text.normalize("NFKC"))
     .replace(/[\u200e\u200f\u061c\u2066-\u2069]/g, "")
-    .replace(
-      /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u0e50-\u0e59]/g,
-      (digit) => {
-        const code = digit.charCodeAt(0);
-        return String(code - Math.max(...ZEROS.filter((zero) => zero <= code)));
-      },
-    )
     .replace(/[\u066b\u3002]/g, ".")
     .replace(/[\u060c\u3001]/g, ",")
     .replace(/[\s'’\u066c]+/g, " ")
-    .trim()
-    .replace(/^\+ ?/, "");
+    .trim();
+}
+
+/** Without a currency or a plus sign, and with the dash of "10,-", "10:-" or "10/-" read as no decimals. */
+function bare(text: string): string {
+  return text
+    .replace(CURRENCY_BEFORE, "$1")
+    .replace(CURRENCY_AFTER, "$1")
+    .replace(/^\+ ?/, "")
+    .replace(/(\d[.,]) ?[-−–—]{1,2}$/, (_all, whole) => `${whole}00`)
+    .replace(/(\d) ?[:/][-−–—]$/, "$1");
 }
 
 function groupMarkOf(locale: string): string | undefined {
@@ -50,7 +61,7 @@ function groupMarkOf(locale: string): string | undefined {
 
 function parseAmount(text: string, locale: string): ParsedAmount {
   if (text.length > LONGEST_AMOUNT) return { problem: "notNumber" };
-  const typed = plain(text);
+  const typed = bare(plain(text));
   if (typed === "") return { problem: "blank" };
   if (/^[-−–] ?[\d.,]/.test(typed)) return { problem: "negative" };
 
@@ -87,5 +98,14 @@ export function parseBalance(text: string, locale: string): ParsedAmount {
   const parsed = parseAmount(text, locale);
   return (parsed.value ?? 0) > MAX_START_BALANCE
     ? { problem: "balanceTooLarge" }
+    : parsed;
+}
+
+/** A side bet's amount. Blank means none. */
+export function parseExtra(text: string, locale: string): ParsedAmount {
+  const parsed = parseAmount(text, locale);
+  if (parsed.problem === "blank") return { value: 0 };
+  return (parsed.value ?? 0) > MAX_EXTRA
+    ? { problem: "extraTooLarge" }
     : parsed;
 }

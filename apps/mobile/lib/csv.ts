@@ -22,9 +22,16 @@ const BYTE_ORDER_MARK = "\ufeff";
 // biome-ignore format: one list
 const COLUMNS = ["session", "shoe", "round", "stake", "result", "payout", "dealerCards", "myCards", "otherCards", "createdAt"];
 const FORMULA = /^[=+\-@＝＋－＠]/;
+/** A spreadsheet may split at these as well as at commas. */
+const OTHER_SEPARATORS = /[;\t|]/;
+const AS_TEXT = {
+  escapeFormulae: FORMULA,
+  quotes: (cell: unknown) =>
+    typeof cell === "string" && OTHER_SEPARATORS.test(cell),
+};
 
 const lines = (rows: unknown[][]) =>
-  rows.length === 0 ? "" : `${unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+  rows.length === 0 ? "" : `${unparse(rows, AS_TEXT)}\r\n`;
 
 /** Brackets stop a spreadsheet from reading "10 6" as a date. */
 function bracketed(...hands: Rank[][]) {
@@ -46,7 +53,7 @@ export function csvRounds(rounds: readonly CsvRound[]): string {
       bracketed(round.dealer),
       bracketed(...round.hands),
       bracketed(round.others),
-      new Date(round.createdAt).toISOString(),
+      new Date(round.createdAt),
     ]),
   );
 }

@@ -1,10 +1,24 @@
 import { MONEY_UNIT, type Money } from "@blackjack/rules";
+import { latinDigits } from "./digits";
 import { leftToRight } from "./textDirection";
 
 export type Formats = ReturnType<typeof formatsFor>;
 
-/** League Spartan has no narrow no-break space. */
-const spaced = (text: string) => text.replace(/\u202f/g, "\u00a0");
+const NO_DATE = "–";
+const MARKS: Record<string, string> = {
+  // League Spartan has no narrow no-break space.
+  "\u202f": "\u00a0",
+  "\u066a": "%",
+  "\u066b": ".",
+  "\u066c": ",",
+};
+
+/** In the digits of the cards. Hermes on iOS can't be asked for a numbering system. */
+const plain = (text: string) =>
+  latinDigits(text).replace(
+    /[\u202f\u066a-\u066c]/g,
+    (mark) => MARKS[mark] ?? mark,
+  );
 
 /** Making a formatter is slow, so each waits for its first use. */
 function lazily<T>(make: () => T): () => T {
@@ -15,11 +29,24 @@ function lazily<T>(make: () => T): () => T {
   };
 }
 
+/** A formatter keeps the time zone that it was made in, so each one serves a single redraw. */
+function dateFormat(locale: string, options: Intl.DateTimeFormatOptions) {
+  let formatter: Intl.DateTimeFormat | undefined;
+  return (at: number) => {
+    if (Number.isNaN(new Date(at).getTime())) return NO_DATE;
+    if (!formatter) {
+      formatter = new Intl.DateTimeFormat(locale, options);
+      queueMicrotask(() => {
+        formatter = undefined;
+      });
+    }
+    return plain(formatter.format(at));
+  };
+}
+
 export function formatsFor(locale: string, rightToLeft: boolean) {
   const numbers = (options: Intl.NumberFormatOptions) =>
     lazily(() => new Intl.NumberFormat(locale, options));
-  const dates = (options: Intl.DateTimeFormatOptions) =>
-    lazily(() => new Intl.DateTimeFormat(locale, options));
   const grouped = numbers({});
   const fractional = numbers({
     minimumFractionDigits: 2,
@@ -31,27 +58,25 @@ export function formatsFor(locale: string, rightToLeft: boolean) {
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
-  const day = dates({ dateStyle: "medium" });
-  const clock = dates({ timeStyle: "short" });
-  const minute = dates({ dateStyle: "medium", timeStyle: "short" });
 
   // Hermes on iOS has no signDisplay. The isolate keeps a sign on the left of its digits.
   function signed(amount: Money, plus: string) {
     const sign = amount < 0 ? "−" : amount > 0 ? plus : "";
     const digits = amount % MONEY_UNIT === 0 ? grouped() : fractional();
-    const text = sign + spaced(digits.format(Math.abs(amount) / MONEY_UNIT));
+    const text = sign + plain(digits.format(Math.abs(amount) / MONEY_UNIT));
     return rightToLeft ? leftToRight(text) : text;
   }
 
   return {
     locale,
-    count: (value: number) => spaced(grouped().format(value)),
+    count: (value: number) => plain(grouped().format(value)),
     money: (amount: Money) => signed(amount, ""),
     change: (amount: Money) => signed(amount, "+"),
-    editable: (amount: Money) => ungrouped().format(amount / MONEY_UNIT),
-    percent: (share: number) => spaced(percent().format(share)),
-    date: (at: number) => spaced(day().format(at)),
-    time: (at: number) => spaced(clock().format(at)),
-    dateTime: (at: number) => spaced(minute().format(at)),
+    editable: (amount: Money) => plain(ungrouped().format(amount / MONEY_UNIT)),
+    percent: (share: number) => plain(percent().format(share)),
+    month: dateFormat(locale, { year: "numeric", month: "long" }),
+    date: dateFormat(locale, { dateStyle: "medium" }),
+    time: dateFormat(locale, { timeStyle: "short" }),
+    dateTime: dateFormat(locale, { dateStyle: "medium", timeStyle: "short" }),
   };
 }

@@ -11,3 +11,8 @@ export function selectEntitlement(state: State): Entitlement {
 export function isVip({ vip, expiresAt }: Entitlement, now: number): boolean {
   return vip && expiresAt !== null && now < expiresAt;
 }
+
+/** Whether a win can be saved, or a CSV file exported. */
+export function canPay(plan: Entitlement, now: number): boolean {
+  return isVip(plan, now) || plan.credits > 0;
+}

@@ -1,7 +1,8 @@
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
+import type { Entitlement } from "@/storage/schema";
 import { useAppDispatch, useAppSelector } from "../hooks";
-import { isVip, selectEntitlement } from "./selectors";
+import { canPay, isVip, selectEntitlement } from "./selectors";
 
 const CHECK_MS = 1000;
 
@@ -16,11 +17,16 @@ function onTimePassing(check: () => void) {
 
 const never = () => () => {};
 
-/** Turns false by itself when the plan expires. */
-export function useVip(): boolean {
+/** Something about the plan that depends on the time, and changes by itself as the plan runs out. */
+export function usePlanNow<T extends boolean | number>(
+  read: (plan: Entitlement, now: number) => T,
+): T {
   const dispatch = useAppDispatch();
   const plan = useAppSelector(selectEntitlement);
   return useSyncExternalStore(plan.vip ? onTimePassing : never, () =>
-    dispatch((_dispatch, _getState, { now }) => isVip(plan, now())),
+    dispatch((_dispatch, _getState, { now }) => read(plan, now())),
   );
 }
+
+export const useVip = () => usePlanNow(isVip);
+export const useCanPay = () => usePlanNow(canPay);

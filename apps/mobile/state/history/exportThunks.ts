@@ -2,7 +2,7 @@ import { csvHeader, csvRounds } from "@/lib/csv";
 import type { Database } from "@/storage/database";
 import { type Place, readRoundsAfter } from "@/storage/roundLines";
 import type { Session } from "@/storage/schema";
-import { isVip, selectEntitlement } from "../entitlement/selectors";
+import { canPay, selectEntitlement } from "../entitlement/selectors";
 import { oneAtATime } from "../oneAtATime";
 import { selectProfileId } from "../profile/selectors";
 
@@ -29,8 +29,7 @@ export const exportCsv = (only?: Session) =>
   oneAtATime<"done" | "needsPlan" | "failed">(
     "export",
     async (_dispatch, getState, { now, shareCsv, database }) => {
-      const plan = selectEntitlement(getState());
-      if (!isVip(plan, now()) && plan.credits < 1) return "needsPlan";
+      if (!canPay(selectEntitlement(getState()), now())) return "needsPlan";
       try {
         await shareCsv(
           only

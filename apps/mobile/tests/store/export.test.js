@@ -60,6 +60,23 @@ test("a name like a formula stays text and a negative payout stays a number", as
   expect(phone.credits()).toBe(3);
 });
 
+test.each(["Fri;=1+1", "Fri|@SUM(1)", 'Fri";=1+1'])(
+  "%j is one cell, whichever separators a spreadsheet splits at",
+  async (name) => {
+    const phone = await atTable({ name });
+    phone.finish("push");
+    phone.start({ name: "Friday" });
+    phone.finish("loss");
+    await phone.run(exportCsv());
+    const [{ text }] = phone.shared;
+    const rows = parse(text, { bom: true, delimiter: [",", ";", "\t", "|"] });
+    expect(rows.map(([first]) => first)).toEqual(["session", name, "Friday"]);
+    expect(text.split("\r\n")[2]).toBe(
+      "Friday,1,1,10,loss,-10,,,,2026-01-15T12:00:00.000Z",
+    );
+  },
+);
+
 test("the whole history comes oldest first under one header", async () => {
   const phone = await atTable({ name: "First" });
   phone.finish("surrender", 10);

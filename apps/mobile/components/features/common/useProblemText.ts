@@ -1,7 +1,7 @@
 import { MAX_STAKE, MAX_START_BALANCE } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
 import { useFormats } from "@/i18n/LanguageProvider";
-import type { AmountProblem } from "@/lib/amount";
+import { type AmountProblem, MAX_EXTRA } from "@/lib/amount";
 import type { TextProblem } from "@/lib/formChecks";
 
 const EXAMPLE_AMOUNT = 12_500;
@@ -16,5 +16,6 @@ export function useProblemText() {
       example: formats.editable(EXAMPLE_AMOUNT),
       maxStake: formats.money(MAX_STAKE),
       maxBalance: formats.money(MAX_START_BALANCE),
+      maxExtra: formats.money(MAX_EXTRA),
     });
 }
