@@ -50,6 +50,7 @@ export function Segments<T>({
 const useStyles = themed((skin) => ({
   group: {
     flexDirection: "row",
+    flexShrink: 1,
     borderRadius: RADIUS.field,
     backgroundColor: skin.key,
   },
@@ -58,7 +59,7 @@ const useStyles = themed((skin) => ({
     flexShrink: 1,
     minWidth: TARGET,
     minHeight: TARGET,
-    paddingHorizontal: 2,
+    paddingHorizontal: 4,
     justifyContent: "center",
     borderRadius: RADIUS.field,
     borderWidth: 1,

@@ -1,8 +1,11 @@
-import { type Confirmations, RULE_KEYS } from "@blackjack/rules";
+import { type Confirmations, RULE_KEYS, type RuleKey } from "@blackjack/rules";
 
-/** Marks every rule alike. The deck count is chosen on the form itself, which confirms it. */
-export const everyRuleMarked = (confirmed: boolean) =>
+/** The deck count is chosen on the form itself, which confirms it. */
+export const rulesMarked = (isConfirmed: (key: RuleKey) => boolean) =>
   ({
-    ...Object.fromEntries(RULE_KEYS.map((key) => [key, confirmed])),
+    ...Object.fromEntries(RULE_KEYS.map((key) => [key, isConfirmed(key)])),
     decks: true,
   }) as Confirmations;
+
+export const everyRuleMarked = (confirmed: boolean) =>
+  rulesMarked(() => confirmed);

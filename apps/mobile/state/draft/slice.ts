@@ -1,23 +1,38 @@
-import type { Confirmations, Decks, TableRules } from "@blackjack/rules";
+import {
+  type Confirmations,
+  type Decks,
+  type Money,
+  RULE_KEYS,
+  type TableRules,
+  withRulesChanged,
+} from "@blackjack/rules";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { Thunk } from "../makeStore";
 import { profileOpened } from "../records/slice";
+import { selectDraftRules } from "./selectors";
 
-/** What has been changed on the New session form, kept while the player looks elsewhere. */
-export type Draft = Partial<
-  TableRules & {
-    name: string;
-    balance: string;
-    stake: string;
-    decks: Decks;
-    confirmed: Confirmations;
-  }
->;
+type Fields = TableRules & {
+  name: string;
+  balance: string;
+  stake: string;
+  decks: Decks;
+  /** The last stake at the recent table that was picked. */
+  tableStake: Money;
+};
+
+export type DraftChange = Partial<Fields & { confirmed: Confirmations }>;
+
+/**
+ * What has been changed on the New session form, kept while the player looks elsewhere.
+ * The other rules follow the latest session, so the draft keeps the values that were confirmed.
+ */
+type Draft = Partial<Fields & { confirmedValues: Partial<TableRules> }>;
 
 export const draftSlice = createSlice({
   name: "draft",
   initialState: {} as Draft,
   reducers: {
-    draftChanged: (draft, { payload }: PayloadAction<Draft>) => ({
+    draftEdited: (draft, { payload }: PayloadAction<Draft>) => ({
       ...draft,
       ...payload,
     }),
@@ -26,4 +41,18 @@ export const draftSlice = createSlice({
   extraReducers: (builder) => builder.addCase(profileOpened, () => ({})),
 });
 
-export const { draftChanged, draftUsed } = draftSlice.actions;
+export const { draftUsed } = draftSlice.actions;
+
+export const draftChanged =
+  (change: DraftChange): Thunk =>
+  (dispatch, getState) => {
+    const { confirmed, ...fields } = change;
+    const rules = withRulesChanged(selectDraftRules(getState()), change);
+    const confirmedValues = Object.fromEntries(
+      RULE_KEYS.filter((key) => rules.confirmed[key]).map((key) => [
+        key,
+        rules[key],
+      ]),
+    );
+    dispatch(draftSlice.actions.draftEdited({ ...fields, confirmedValues }));
+  };

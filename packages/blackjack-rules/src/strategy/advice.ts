@@ -1,39 +1,32 @@
 import { type Pips, pipsOf, type Rank } from "../ranks";
 import { isTwoCard21, pairOf, totalOf } from "../totals";
-import { type ChartRow, chartCell, inDoublingRange, type Play } from "./chart";
 import {
-  RULE_KEYS,
-  type RuleKey,
-  type RuleSetting,
-  settingsOf,
-  type TableRules,
-} from "./tableRules";
+  type ChartRow,
+  chartCell,
+  chartCellAt,
+  offeredIn,
+  type Play,
+} from "./chart";
+import { type Ask, askingOf, type Position } from "./questions";
+import type { TableRules } from "./tableRules";
 
-/** Why a better play than the advised one is not available. */
+/** No supported table splits a box further. */
+const MOST_HANDS = 4;
+
+/** What about the hand itself, at any table, rules out a better play than the advised one. */
 export type Obstacle =
   | "doubleNeedsTwoCards"
-  | "noDoubleAfterSplit"
-  | "doubleOutOfRange"
-  | "noSurrender"
   | "surrenderTooLate"
-  | "handLimit"
-  | "noResplitAces"
+  | "fourHands"
   | "splitAceGetsOneCard"
   | "alreadyDoubled";
-
-/** The play that another value of a rule would call for. */
-export type Alternative = { setting: RuleSetting; play: Play };
 
 type Reading = { play: Play; row: ChartRow; obstacle: Obstacle | null };
 
 export type Advice =
-  | { state: "needsUpcard" | "needsCard" | "blackjack" | "bust" }
-  | (Reading & {
-      state: "play";
-      upcard: Pips;
-      alternatives: Alternative[] /** Null when no rule bears on the play. */;
-      decidedBy: RuleKey | null;
-    });
+  | { state: "needsUpcard" | "needsCard" | "blackjack" | "bust"; spot: Spot }
+  | PlayAdvice;
+export type PlayAdvice = Reading & { state: "play"; spot: Spot; upcard: Pips };
 
 /** One hand against the dealer, with all that bears on how it may be played. */
 export type Spot = {
@@ -46,122 +39,86 @@ export type Spot = {
   upcard: Rank | undefined;
 };
 
-type DealtSpot = {
-  hand: Spot;
-  handCount: number;
-  splitAce: boolean;
-  upcard: Pips;
-};
-
-const EVERY_SETTING = RULE_KEYS.flatMap(settingsOf);
-
-function obstacleTo(
-  play: Play,
-  row: ChartRow,
-  { hand, handCount }: DealtSpot,
-  rules: TableRules,
-): Obstacle | null {
-  const drawn = hand.cards.length > 2;
-  if (play === "surrender") {
-    if (!rules.surrender) return "noSurrender";
-    return drawn || handCount > 1 ? "surrenderTooLate" : null;
-  }
-  if (play !== "double") return null;
-  if (!inDoublingRange(row, rules)) return "doubleOutOfRange";
-  if (drawn) return "doubleNeedsTwoCards";
-  return handCount > 1 && !rules.das ? "noDoubleAfterSplit" : null;
+export function positionOf(
+  { cards, handsInBox }: Spot,
+  upcard: Pips,
+): Position {
+  const { best, soft } = totalOf(cards);
+  return { total: best, soft, handsInBox, upcard };
 }
 
-function read(spot: DealtSpot, rules: TableRules): Reading {
-  const { hand, handCount, splitAce, upcard } = spot;
-  const { best, soft } = totalOf(hand.cards);
-  let row: ChartRow = { kind: soft ? "soft" : "hard", figure: best };
-  if (hand.doubled) return { play: "stand", row, obstacle: "alreadyDoubled" };
+/** Asks only about the rules that it comes to. */
+export function readChart(
+  { cards, doubled, splitAce }: Spot,
+  { total, soft, handsInBox, upcard }: Position,
+  ask: Ask,
+): Reading {
+  const byTotal: ChartRow = { kind: soft ? "soft" : "hard", figure: total };
+  if (doubled)
+    return { play: "stand", row: byTotal, obstacle: "alreadyDoubled" };
 
-  let obstacle: Obstacle | null = null;
-  const pair = pairOf(hand.cards);
-  if (pair) {
-    const pairRow: ChartRow = { kind: "pair", figure: pair };
-    if (splitAce && !rules.rsa) obstacle = "noResplitAces";
-    else if (handCount < rules.maxHands) row = pairRow;
-    else if (chartCell(pairRow, upcard, rules).includes("split"))
-      obstacle = "handLimit";
-  }
-  if (splitAce && row.kind !== "pair")
-    return { play: "stand", row, obstacle: obstacle ?? "splitAceGetsOneCard" };
+  const pair = pairOf(cards);
+  const byPair: ChartRow | null = pair && { kind: "pair", figure: pair };
+  // A split ace can't hit, so it is resplit even where the chart hits A,A.
+  if (splitAce)
+    return byPair?.figure === 1 && ask("rsa") && ask("maxHands")
+      ? { play: "split", row: byPair, obstacle: null }
+      : { play: "stand", row: byTotal, obstacle: "splitAceGetsOneCard" };
 
-  const [first, fallback = first] = chartCell(row, upcard, rules);
-  const inTheWay = obstacleTo(first, row, spot, rules);
-  return {
-    play: inTheWay ? fallback : first,
+  const row = byPair && ask("maxHands") ? byPair : byTotal;
+  const cell = chartCell(row, upcard, ask);
+  const [best = cell[0], fallback = best] = offeredIn(cell, ask);
+  const outOfHands =
+    byPair &&
+    handsInBox >= MOST_HANDS &&
+    chartCell(byPair, upcard, ask).includes("split");
+  const reading = (play: Play, obstacle: Obstacle | null = null): Reading => ({
+    play,
     row,
-    obstacle: obstacle ?? inTheWay,
-  };
+    obstacle: outOfHands ? "fourHands" : obstacle,
+  });
+
+  const drawn = cards.length > 2;
+  const split = handsInBox > 1;
+  if (best === "surrender" && (drawn || split))
+    return reading(fallback, "surrenderTooLate");
+  if (best === "double" && drawn)
+    return reading(fallback, "doubleNeedsTwoCards");
+  if (best === "double" && split && !ask("das")) return reading(fallback);
+  return reading(best);
 }
 
-/** Under these, every play that any rule can bring about is on the chart. */
-const WIDEST: TableRules = {
-  h17: true,
-  das: true,
-  doubleOn: "any",
-  surrender: true,
-  maxHands: 4,
-  rsa: true,
-  bjPayout: "3:2",
-  peek: "both",
-};
+export function adviceFor(spot: Spot, rules: TableRules): Advice {
+  const { cards, doubled, handsInBox } = spot;
+  if (totalOf(cards).best > 21) return { state: "bust", spot };
+  if (handsInBox === 1 && isTwoCard21(cards))
+    return { state: "blackjack", spot };
+  if (!spot.upcard) return { state: "needsUpcard", spot };
+  if (cards.length < (doubled ? 3 : 2)) return { state: "needsCard", spot };
 
-/** A rule that decides the play only together with another, as soft 17 and surrender do for 15 v A. */
-function jointlyDeciding(
-  spot: DealtSpot,
+  const upcard = pipsOf(spot.upcard);
+  const at = positionOf(spot, upcard);
+  const { play, row, obstacle } = readChart(spot, at, askingOf(rules, at));
+  return { state: "play", spot, play, row, obstacle, upcard };
+}
+
+/** Whether the cell for this hand is where its advice comes from. */
+export function isOnChart(
+  { play, row, upcard, obstacle }: PlayAdvice,
   rules: TableRules,
-  play: Play,
-): RuleKey | null {
-  if (read(spot, WIDEST).play === play) return null;
-  return (
-    RULE_KEYS.find(
-      (key) => read(spot, { ...WIDEST, [key]: rules[key] }).play === play,
-    ) ?? null
-  );
+): boolean {
+  if (obstacle === "alreadyDoubled" || obstacle === "splitAceGetsOneCard")
+    return false;
+  return chartCellAt(row, upcard, rules).includes(play);
 }
 
-export function adviceFor(hand: Spot, rules: TableRules): Advice {
-  const { upcard, handsInBox } = hand;
-  if (totalOf(hand.cards).best > 21) return { state: "bust" };
-  if (handsInBox === 1 && isTwoCard21(hand.cards))
-    return { state: "blackjack" };
-  if (!upcard) return { state: "needsUpcard" };
-  if (hand.cards.length < (hand.doubled ? 3 : 2)) return { state: "needsCard" };
-
-  const spot: DealtSpot = {
-    hand,
-    handCount: handsInBox,
-    splitAce: hand.splitAce,
-    upcard: pipsOf(upcard),
-  };
-  const reading = read(spot, rules);
-  const alternatives: Alternative[] = [];
-  for (const setting of EVERY_SETTING) {
-    if (rules[setting.key] === setting.value) continue;
-    // The hands on the table already show that the limit is no lower.
-    if (setting.key === "maxHands" && setting.value < handsInBox) continue;
-    const { play } = read(spot, { ...rules, [setting.key]: setting.value });
-    if (play !== reading.play) alternatives.push({ setting, play });
-  }
-  const decidedBy =
-    alternatives[0]?.setting.key ?? jointlyDeciding(spot, rules, reading.play);
-  return {
-    state: "play",
-    ...reading,
-    upcard: spot.upcard,
-    alternatives,
-    decidedBy,
-  };
-}
-
-export function amongRules(
-  alternatives: readonly Alternative[],
-  keys: readonly RuleKey[],
-): Alternative[] {
-  return alternatives.filter(({ setting }) => keys.includes(setting.key));
+/** What the dealer offers under an ace, before the hand is played. Basic strategy declines both. */
+export function offerToDecline(
+  { cards, doubled, handsInBox, upcard }: Spot,
+  { bjPayout }: TableRules,
+): "insurance" | "evenMoney" | null {
+  if (upcard !== "A" || cards.length !== 2 || handsInBox > 1 || doubled)
+    return null;
+  // Insuring a blackjack comes to even money only where it pays 3:2.
+  return isTwoCard21(cards) && bjPayout === "3:2" ? "evenMoney" : "insurance";
 }

@@ -1,4 +1,5 @@
 import type { Pips } from "../ranks";
+import { type Ask, askingOf, type PlayRule } from "./questions";
 import type { TableRules } from "./tableRules";
 
 export type Play = "hit" | "stand" | "double" | "split" | "surrender";
@@ -23,7 +24,7 @@ const CODES: Record<string, Choices> = {
 
 type Rows = Partial<Record<`${HandKind}${number}`, string>>;
 
-// The standard 4-8 deck chart: dealer stands on soft 17, double after split.
+// The standard 4-8 deck chart: dealer checks and stands on soft 17, double after split.
 // One letter for each upcard, 2 to ace. A dot in a pair's row plays the total.
 // biome-ignore format: a table
 const STANDARD: Rows = {
@@ -51,51 +52,55 @@ const STANDARD: Rows = {
   pair9:  "PPPPP.PP..",
 };
 
+// The cells that a rule changes; a dash leaves one alone. The first that applies wins.
 // biome-ignore format: a table
-const WHEN_H17: Rows = {
-  hard11: "DDDDDDDDDD",
-  hard15: "SSSSSHHHRR",
-  hard17: "SSSSSSSSSr",
-  soft18: "dddddSSHHH",
-  soft19: "SSSSdSSSSS",
-  pair8:  "PPPPPPPPPp",
-};
-
-// biome-ignore format: a table
-const WITHOUT_DAS: Rows = {
-  pair2:  "..PPPP....",
-  pair3:  "..PPPP....",
-  pair4:  "..........",
-  pair6:  ".PPPP.....",
-};
+const EXCEPTIONS: readonly { rule: PlayRule; when: boolean; rows: Rows }[] = [
+  { rule: "peek", when: false, rows: {
+    hard11: "--------HH",
+    pair1:  "---------H",
+    pair8:  "--------..",
+  } },
+  { rule: "h17", when: true, rows: {
+    hard11: "---------D",
+    hard15: "---------R",
+    hard17: "---------r",
+    soft18: "d---------",
+    soft19: "----d-----",
+    pair8:  "---------p",
+  } },
+  { rule: "das", when: false, rows: {
+    pair2:  "..--------",
+    pair3:  "..--------",
+    pair4:  "---..-----",
+    pair6:  ".---------",
+  } },
+];
 
 /** The chart's cell, before any limit on doubling or surrender is applied. */
 export function chartCell(
   { kind, figure }: ChartRow,
   upcard: Pips,
-  rules: TableRules,
+  ask: Ask,
 ): Choices {
   const name = `${kind}${figure}` as const;
-  const row =
-    (rules.h17 && WHEN_H17[name]) ||
-    (!rules.das && WITHOUT_DAS[name]) ||
-    STANDARD[name];
-  const cell = row && CODES[row.charAt(UPCARDS.indexOf(upcard))];
+  const column = UPCARDS.indexOf(upcard);
+  const codeIn = (rows: Rows) => rows[name]?.[column] ?? "-";
+  const exception = EXCEPTIONS.find(
+    ({ rule, when, rows }) => codeIn(rows) !== "-" && ask(rule) === when,
+  );
+  const cell = CODES[codeIn(exception?.rows ?? STANDARD)];
   if (cell) return cell;
   if (kind === "pair")
-    return chartCell({ kind: "hard", figure: figure * 2 }, upcard, rules);
+    return chartCell({ kind: "hard", figure: figure * 2 }, upcard, ask);
   return [figure >= 17 ? "stand" : "hit"];
 }
 
-/** "9-11" and "10-11" mean hard totals. */
-export function inDoublingRange(
-  { kind, figure }: ChartRow,
-  { doubleOn }: TableRules,
-): boolean {
-  if (doubleOn === "any") return true;
-  const total = kind === "pair" ? figure * 2 : figure;
-  return (
-    kind !== "soft" && total >= (doubleOn === "9-11" ? 9 : 10) && total <= 11
+/** The cell's plays that the table offers on this total at all. */
+export function offeredIn(cell: Choices, ask: Ask): Play[] {
+  return cell.filter(
+    (play) =>
+      (play !== "double" || ask("doubleOn")) &&
+      (play !== "surrender" || ask("surrender")),
   );
 }
 
@@ -105,9 +110,11 @@ export function chartCellAt(
   upcard: Pips,
   rules: TableRules,
 ): Play[] {
-  return chartCell(row, upcard, rules).filter(
-    (play) =>
-      (play !== "double" || inDoublingRange(row, rules)) &&
-      (play !== "surrender" || rules.surrender),
-  );
+  const ask = askingOf(rules, {
+    total: row.kind === "pair" ? row.figure * 2 : row.figure,
+    soft: row.kind === "soft",
+    handsInBox: 1,
+    upcard,
+  });
+  return offeredIn(chartCell(row, upcard, ask), ask);
 }

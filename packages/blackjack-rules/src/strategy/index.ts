@@ -1,9 +1,10 @@
 export {
   type Advice,
-  type Alternative,
   adviceFor,
-  amongRules,
+  isOnChart,
   type Obstacle,
+  offerToDecline,
+  type PlayAdvice,
   type Spot,
 } from "./advice";
 export { bustChance } from "./bust";
@@ -14,6 +15,7 @@ export {
   type Play,
   UPCARDS,
 } from "./chart";
+export { type Alternative, type Condition, groundsOf } from "./grounds";
 export {
   type Confirmations,
   DECK_COUNTS,
@@ -26,4 +28,5 @@ export {
   settingsOf,
   type TableRules,
   unconfirmedIn,
+  withRulesChanged,
 } from "./tableRules";

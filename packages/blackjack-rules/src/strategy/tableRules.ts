@@ -3,7 +3,7 @@ export type Decks = (typeof DECK_COUNTS)[number];
 
 const RULE_CHOICES = {
   h17: [false, true],
-  das: [true, false],
+  das: [false, true],
   doubleOn: ["any", "9-11", "10-11"],
   surrender: [false, true],
   maxHands: [2, 3, 4],
@@ -45,4 +45,17 @@ export function unconfirmedIn({
   confirmed: Confirmations;
 }): RuleKey[] {
   return RULE_KEYS.filter((key) => !confirmed[key]);
+}
+
+/** A confirmation belongs to a value, so a rule that changes loses it unless the change brings its own. */
+export function withRulesChanged<Rules extends KnownRules>(
+  rules: Rules,
+  change: Partial<KnownRules>,
+): Rules {
+  const changed = { ...rules, ...change };
+  if (change.confirmed) return changed;
+  const confirmed = { ...rules.confirmed };
+  for (const key of RULE_KEYS)
+    if (changed[key] !== rules[key]) confirmed[key] = false;
+  return { ...changed, confirmed };
 }

@@ -1,31 +1,28 @@
-import { MONEY_UNIT, unconfirmedIn } from "@blackjack/rules";
 import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Scroller } from "@/components/layout/Page";
-import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { Note } from "@/components/ui/Note";
-import { Tile } from "@/components/ui/Tile";
+import { layout } from "@/components/ui/Panel";
 import { useFormats } from "@/i18n/LanguageProvider";
-import { parseBalance, parseStake } from "@/lib/amount";
+import { type ParsedAmount, parseBalance, parseStake } from "@/lib/amount";
 import { parseName } from "@/lib/formChecks";
 import { ownDirection } from "@/lib/textDirection";
-import { selectDraftRules } from "@/state/draft/selectors";
-import { type Draft, draftChanged } from "@/state/draft/slice";
+import { selectDraftRules, selectOffered } from "@/state/draft/selectors";
+import { type DraftChange, draftChanged } from "@/state/draft/slice";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { selectLatestSession } from "@/state/session/selectors";
 import { startSession } from "@/state/session/thunks";
+import { useCrowded } from "@/theme/useTextScale";
 import { DeckChoice } from "../common/DeckChoice";
 import { Screen } from "../common/Screen";
 import { useFieldFocus } from "../common/useFieldFocus";
 import { useProblemText } from "../common/useProblemText";
-import { progressText } from "../rules/RulesForm";
-
-const FIRST_AMOUNTS = {
-  startBalance: 500 * MONEY_UNIT,
-  defaultStake: 10 * MONEY_UNIT,
-};
+import { ConfirmBar } from "../rules/ConfirmBar";
+import { RecentTables } from "./RecentTables";
+import { RulesSummary } from "./RulesSummary";
 
 export function NewSessionForm() {
   const { t } = useTranslation();
@@ -35,7 +32,8 @@ export function NewSessionForm() {
   const draft = useAppSelector((state) => state.draft);
   const rules = useAppSelector(selectDraftRules);
   const latest = useAppSelector(selectLatestSession);
-  const [today] = useState(() => formats.date(Date.now()));
+  const offered = useAppSelector(selectOffered);
+  const crowded = useCrowded();
   const [submitted, setSubmitted] = useState(false);
   const started = useRef(false);
   const { fieldProps, focusFirstProblem } = useFieldFocus([
@@ -44,16 +42,18 @@ export function NewSessionForm() {
     "stake",
   ]);
 
-  const amounts = latest ?? FIRST_AMOUNTS;
-  const balanceText = draft.balance ?? formats.editable(amounts.startBalance);
-  const stakeText = draft.stake ?? formats.editable(amounts.defaultStake);
+  const defaultName = t("newSession.defaultName", { number: offered.number });
   const name = parseName(draft.name ?? "");
-  const balance = parseBalance(balanceText, formats.locale);
+  // A closing balance can have a third decimal, which a typed one can't.
+  const balance: ParsedAmount =
+    draft.balance === undefined
+      ? { value: offered.balance }
+      : parseBalance(draft.balance, formats.locale);
+  const stakeText = draft.stake ?? formats.editable(offered.stake);
   const stake = parseStake(stakeText, formats.locale);
-  const change = (fields: Draft) => dispatch(draftChanged(fields));
+  const change = (fields: DraftChange) => dispatch(draftChanged(fields));
   const errorOf: typeof problemText = (parsed) =>
     submitted ? problemText(parsed) : undefined;
-  const confirmed = unconfirmedIn(rules).length === 0;
 
   function start() {
     if (name.problem || balance.problem || stake.problem) {
@@ -64,7 +64,7 @@ export function NewSessionForm() {
     started.current = true;
     dispatch(
       startSession({
-        name: name.value || today,
+        name: name.value || defaultName,
         startBalance: balance.value,
         defaultStake: stake.value,
       }),
@@ -76,11 +76,14 @@ export function NewSessionForm() {
     <Screen title={t("home.newSession")}>
       <Scroller
         dock={
-          <Button
-            testID="form-submit"
-            look="main"
-            label={t("newSession.start")}
-            onPress={start}
+          <ConfirmBar
+            rules={rules}
+            onChange={change}
+            onward={{
+              testID: "form-submit",
+              label: t("newSession.start"),
+              onPress: start,
+            }}
           />
         }
       >
@@ -94,44 +97,52 @@ export function NewSessionForm() {
           {...fieldProps("name")}
           testID="field-name"
           label={t("newSession.name")}
-          placeholder={ownDirection(today)}
+          placeholder={ownDirection(defaultName)}
           value={draft.name ?? ""}
           onChangeText={(text) => change({ name: text })}
           error={errorOf(name)}
         />
-        <Field
-          {...fieldProps("balance")}
-          testID="field-balance"
-          label={t("newSession.balance")}
-          inputMode="decimal"
-          selectTextOnFocus
-          value={balanceText}
-          onChangeText={(text) => change({ balance: text })}
-          error={errorOf(balance)}
-        />
-        <Field
-          {...fieldProps("stake")}
-          testID="field-stake"
-          label={t("newSession.stake")}
-          inputMode="decimal"
-          selectTextOnFocus
-          value={stakeText}
-          onChangeText={(text) => change({ stake: text })}
-          error={errorOf(stake)}
-        />
+        <View style={[styles.amounts, !crowded && styles.sideBySide]}>
+          <View style={!crowded && layout.fill}>
+            <Field
+              {...fieldProps("balance")}
+              testID="field-balance"
+              label={t("newSession.balance")}
+              inputMode="decimal"
+              selectTextOnFocus
+              value={draft.balance ?? formats.editable(offered.balance)}
+              onChangeText={(text) => change({ balance: text })}
+              error={errorOf(balance)}
+            />
+          </View>
+          <View style={!crowded && layout.fill}>
+            <Field
+              {...fieldProps("stake")}
+              testID="field-stake"
+              label={t("newSession.stake")}
+              inputMode="decimal"
+              selectTextOnFocus
+              value={stakeText}
+              onChangeText={(text) => change({ stake: text })}
+              error={errorOf(stake)}
+            />
+          </View>
+        </View>
         <DeckChoice
           value={rules.decks}
           onChange={(decks) => change({ decks })}
         />
-        <Tile
-          testID="open-rules"
-          icon={confirmed ? "check" : "sliders"}
-          tone={confirmed ? "green" : "gold"}
-          title={t("rules.title")}
-          detail={progressText(t, rules)}
+        <RulesSummary
+          rules={rules}
           onPress={() => router.navigate("/new-rules")}
         />
+        <RecentTables />
       </Scroller>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  amounts: { gap: 12 },
+  sideBySide: { flexDirection: "row" },
+});

@@ -4,19 +4,26 @@ import {
   type HandKind,
   type Pips,
   type Play,
+  type PlayAdvice,
   pipsLabel,
   type TableRules,
   UPCARDS,
 } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Text, type TextStyle, View } from "react-native";
 import { Direction } from "@/components/ui/Direction";
-import { useTints } from "@/components/ui/Panel";
-import { Txt } from "@/components/ui/Txt";
 import { RADIUS } from "@/theme/tokens";
-import { themed } from "@/theme/useSkin";
+import { typeStyle } from "@/theme/typography";
+import { styleEach, themed } from "@/theme/useSkin";
 import { PLAY_TONES } from "../common/tones";
-import { handLabel } from "./adviceWords";
+import { handLabel, spotText } from "./adviceWords";
+
+const CELL_HEIGHT = 22;
+const GAP = 2;
+/** League Spartan sits high on its line. */
+const TEXT_DROP = 2;
+/** Beyond this, eleven columns no longer hold "Dh" or "10" on one line. */
+const MAX_TEXT_SCALE = 1.3;
 
 /** The letters that printed charts use in every language. */
 export const PLAY_LETTERS: Record<Play, string> = {
@@ -49,50 +56,44 @@ function shownFigure({ kind, figure }: ChartRow): number {
   );
 }
 
+/** Each of its 132 cells is one bare Text with one ready style and no string to look up. */
 export function ChartGrid({
   kind,
   rules,
-  current,
+  playWords,
+  marked,
 }: {
   kind: HandKind;
   rules: TableRules;
-  current: { row: ChartRow; upcard: Pips } | null;
+  playWords: Record<Play, string>;
+  marked: PlayAdvice | null;
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const tints = useTints();
-  const currentFigure =
-    current?.row.kind === kind ? shownFigure(current.row) : null;
+  const kindWord = t(`chart.kind.${kind}`);
+  const dealerWord = t("row.dealer");
+  const mark = marked?.row.kind === kind ? marked : null;
+  const markedFigure = mark && shownFigure(mark.row);
 
-  function cell(figure: number, upcard: Pips) {
+  function cell(figure: number, hand: string, upcard: Pips) {
     const plays = chartCellAt({ kind, figure }, upcard, rules);
     const [play = "stand", fallback] = plays;
-    const marked = figure === currentFigure && upcard === current?.upcard;
-    const spot = t(`advice.spot.${kind}`, {
-      hand: handLabel({ kind, figure }),
-      upcard: pipsLabel(upcard),
-    });
-    const words = plays.map((each) => t(`play.${each}`)).join(" / ");
+    const isMarked = figure === markedFigure && upcard === mark?.upcard;
+    const label = isMarked
+      ? `${spotText(t, mark)} ${playWords[mark.play]}. ${t("chart.current")}`
+      : `${kindWord} ${hand}, ${dealerWord} ${pipsLabel(upcard)}: ${plays.map((each) => playWords[each]).join(" / ")}`;
     return (
-      <View
+      <Text
         key={upcard}
-        testID={marked ? "chart-current" : undefined}
-        accessible
+        testID={isMarked ? "chart-current" : undefined}
         role="cell"
-        aria-label={`${spot} ${words}${marked ? `. ${t("chart.current")}` : ""}`}
-        style={[styles.cell, tints[PLAY_TONES[play]], marked && styles.marked]}
+        aria-label={label}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={isMarked ? styles.marked : styles[play]}
       >
-        <Txt
-          variant="fineStrong"
-          ink={marked ? "onMain" : PLAY_TONES[play]}
-          figure
-          centered
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        >
-          {PLAY_LETTERS[play] +
-            (fallback ? PLAY_LETTERS[fallback].toLowerCase() : "")}
-        </Txt>
-      </View>
+        {PLAY_LETTERS[play] +
+          (fallback ? PLAY_LETTERS[fallback].toLowerCase() : "")}
+      </Text>
     );
   }
 
@@ -101,71 +102,67 @@ export function ChartGrid({
     role: "columnheader" | "rowheader",
     lit: boolean,
   ) => (
-    <View
+    <Text
       key={text}
       role={role}
-      style={role === "rowheader" ? styles.side : styles.cell}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[styles[role], lit && styles.lit]}
     >
-      <Txt
-        variant={lit ? "smallStrong" : "fine"}
-        ink={lit ? "neutral" : "muted"}
-        figure
-        centered
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      >
-        {text}
-      </Txt>
-    </View>
+      {text}
+    </Text>
   );
 
   return (
-    <Direction
-      dir="ltr"
-      role="table"
-      aria-label={t(`chart.kind.${kind}`)}
-      style={styles.grid}
-    >
+    <Direction dir="ltr" role="table" aria-label={kindWord} style={styles.grid}>
       <View role="row" style={styles.line}>
-        <View role="cell" style={styles.side} />
+        <Text role="cell" style={styles.rowheader} />
         {UPCARDS.map((upcard) =>
-          heading(
-            pipsLabel(upcard),
-            "columnheader",
-            upcard === current?.upcard,
-          ),
+          heading(pipsLabel(upcard), "columnheader", upcard === mark?.upcard),
         )}
       </View>
-      {FIGURES[kind].map((figure) => (
-        <View key={figure} role="row" style={styles.line}>
-          {heading(
-            OPEN_ENDED[kind + figure] ?? handLabel({ kind, figure }),
-            "rowheader",
-            figure === currentFigure,
-          )}
-          {UPCARDS.map((upcard) => cell(figure, upcard))}
-        </View>
-      ))}
+      {FIGURES[kind].map((figure) => {
+        const hand = OPEN_ENDED[kind + figure] ?? handLabel({ kind, figure });
+        return (
+          <View key={figure} role="row" style={styles.line}>
+            {heading(hand, "rowheader", figure === markedFigure)}
+            {UPCARDS.map((upcard) => cell(figure, hand, upcard))}
+          </View>
+        );
+      })}
     </Direction>
   );
 }
 
-const CELL_HEIGHT = 22;
-const GAP = 2;
-/** Beyond this, eleven columns no longer hold "Dh" or "10" on one line. */
-const MAX_TEXT_SCALE = 1.3;
-
-const useStyles = themed((skin) => ({
-  grid: {
-    gap: GAP,
-    minHeight: (FIGURES.hard.length + 1) * (CELL_HEIGHT + GAP),
-  },
-  line: { flexDirection: "row", gap: GAP },
-  side: { flex: 1.5, justifyContent: "center" },
-  cell: {
+const useStyles = themed((skin) => {
+  const face = { size: 13, line: CELL_HEIGHT - TEXT_DROP };
+  const bold = typeStyle({ ...face, bold: true }, true);
+  const plain: TextStyle = {
+    ...typeStyle(face, true),
     flex: 1,
-    minHeight: CELL_HEIGHT,
-    justifyContent: "center",
+    top: 0,
+    paddingTop: TEXT_DROP,
+    textAlign: "center",
+    color: skin.muted,
+  };
+  const filled = (color: string, backgroundColor: string): TextStyle => ({
+    ...plain,
+    fontFamily: bold.fontFamily,
     borderRadius: RADIUS.card,
-  },
-  marked: { backgroundColor: skin.main },
-}));
+    color,
+    backgroundColor,
+  });
+  return {
+    grid: {
+      gap: GAP,
+      minHeight: (FIGURES.hard.length + 1) * (CELL_HEIGHT + GAP),
+    },
+    line: { flexDirection: "row", gap: GAP },
+    columnheader: plain,
+    rowheader: { ...plain, flex: 1.5 },
+    lit: { fontFamily: bold.fontFamily, color: skin.text },
+    marked: filled(skin.onMain, skin.main),
+    ...styleEach(PLAY_TONES, (tone) =>
+      filled(skin.tones[tone].ink, skin.tones[tone].tint),
+    ),
+  };
+});

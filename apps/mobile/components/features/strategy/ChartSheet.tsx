@@ -1,7 +1,7 @@
 import {
   adviceFor,
-  amongRules,
   type HandKind,
+  isOnChart,
   type KnownRules,
   type Play,
   type Spot,
@@ -12,11 +12,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Segments } from "@/components/ui/Segments";
 import { Sheet } from "@/components/ui/sheet/Sheet";
-import { Tag } from "@/components/ui/Tag";
 import { Txt } from "@/components/ui/Txt";
 import { SPACE } from "@/theme/tokens";
 import { PLAY_TONES } from "../common/tones";
-import { alternativeText, reasonText } from "./adviceWords";
+import { wholeReason } from "./adviceWords";
 import { ChartGrid, PLAY_LETTERS } from "./ChartGrid";
 
 const KINDS: readonly HandKind[] = ["hard", "soft", "pair"];
@@ -35,10 +34,9 @@ export function ChartSheet({
   const advice = adviceFor(spot, rules);
   const current = advice.state === "play" ? advice : null;
   const [kind, setKind] = useState(current?.row.kind ?? "hard");
-  const unconfirmed = unconfirmedIn(rules);
-  const doubts = amongRules(current?.alternatives ?? [], unconfirmed).map(
-    (each) => alternativeText(t, each),
-  );
+  const playWords = Object.fromEntries(
+    PLAYS.map((play) => [play, t(`play.${play}`)]),
+  ) as Record<Play, string>;
 
   return (
     <Sheet
@@ -58,22 +56,27 @@ export function ChartSheet({
       }
     >
       {current && (
-        <Txt variant="small">{`${t(`play.${current.play}`)} · ${reasonText(t, current, rules)}`}</Txt>
-      )}
-      {unconfirmed.length > 0 && (
-        <Txt variant="fine" ink="gold">
-          {[t("advice.unconfirmed"), ...doubts].join(" · ")}
+        <Txt testID="chart-reason" variant="small">
+          {`${playWords[current.play]} · ${wholeReason(t, current, rules)}`}
         </Txt>
       )}
-      <ChartGrid kind={kind} rules={rules} current={current} />
+      {unconfirmedIn(rules).length > 0 && (
+        <Txt variant="fine" ink="gold">
+          {t("advice.unconfirmed")}
+        </Txt>
+      )}
+      <ChartGrid
+        kind={kind}
+        rules={rules}
+        playWords={playWords}
+        marked={current && isOnChart(current, rules) ? current : null}
+      />
       <View style={styles.legend}>
         {PLAYS.filter((play) => play !== "surrender" || rules.surrender).map(
           (play) => (
-            <Tag
-              key={play}
-              tone={PLAY_TONES[play]}
-              label={`${PLAY_LETTERS[play]} · ${t(`play.${play}`)}`}
-            />
+            <Txt key={play} variant="fineStrong" ink={PLAY_TONES[play]}>
+              {`${PLAY_LETTERS[play]} · ${playWords[play]}`}
+            </Txt>
           ),
         )}
       </View>
@@ -85,5 +88,10 @@ export function ChartSheet({
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
+  legend: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACE.m,
+    rowGap: SPACE.xs,
+  },
 });

@@ -1,88 +1,132 @@
 import {
   type Advice,
   type Alternative,
-  amongRules,
+  type ChartRow,
+  type Condition,
+  groundsOf,
+  type KnownRules,
+  offerToDecline,
+  type Play,
+  type PlayAdvice,
   pipsLabel,
-  type RuleKey,
-  type RuleSetting,
-  type TableRules,
 } from "@blackjack/rules";
 import type { TFunction } from "i18next";
-import { leftToRight } from "@/lib/textDirection";
 
-type PlayAdvice = Extract<Advice, { state: "play" }>;
+/** What the Table's panel holds on a small phone. */
+const PANEL_CHARACTERS = 108;
 
-const rangeText = (doubleOn: string) => leftToRight(doubleOn.replace("-", "–"));
+/** The sentence for one, two or three conditions. No play hangs on more. */
+const DOUBT_FORMS = {
+  all: ["single", "both", "allThree"],
+  any: ["single", "either", "anyOfThree"],
+} as const;
 
-export function handLabel({ kind, figure }: PlayAdvice["row"]): string {
-  return kind === "pair"
-    ? `${pipsLabel(figure)},${pipsLabel(figure)}`
-    : String(figure);
-}
+const answerKey = ({ rule, holds }: Condition) =>
+  `${rule}.${holds ? "yes" : "no"}` as const;
 
-/** The rule, as it stands at this table, that made this the play. */
-function decidingRule(t: TFunction, key: RuleKey, rules: TableRules): string {
-  if (key === "h17")
-    return t(rules.h17 ? "advice.rule.h17On" : "advice.rule.h17Off");
-  if (key === "das")
-    return t(
-      rules.das ? "advice.rule.dasOn" : "advice.obstacle.noDoubleAfterSplit",
-    );
-  if (key === "surrender") return t("advice.rule.surrenderOn");
-  if (key === "rsa") return t("advice.rule.rsaOn");
-  if (key === "maxHands") return t("advice.rule.maxHands");
-  if (rules.doubleOn === "any") return t("advice.rule.doubleAny");
-  return t("advice.rule.doubleRange", { range: rangeText(rules.doubleOn) });
-}
-
-function conditionOf({ key, value }: RuleSetting) {
-  if (key === "doubleOn") return value === "any" ? "doubleAny" : "doubleRange";
-  if (key === "maxHands" || key === "bjPayout" || key === "peek")
-    return "maxHands";
-  return `${key}${value ? "On" : "Off"}` as const;
-}
-
-export function alternativeText(
-  t: TFunction,
-  { setting, play }: Alternative,
-): string {
-  return t(`advice.if.${conditionOf(setting)}`, {
-    play: t(`play.${play}`),
-    range: rangeText(String(setting.value)),
-    limit: setting.value,
-  });
-}
-
-/** The hand, the upcard, and what decided the play. */
-export function reasonText(
-  t: TFunction,
-  advice: PlayAdvice,
-  rules: TableRules,
-): string {
-  const { row, upcard, obstacle, decidedBy } = advice;
-  const spot = t(`advice.spot.${row.kind}`, {
-    hand: handLabel(row),
-    upcard: pipsLabel(upcard),
-  });
-  if (obstacle)
-    return `${spot} ${t(`advice.obstacle.${obstacle}`, { range: rangeText(rules.doubleOn) })}`;
-  return `${spot} ${decidedBy ? decidingRule(t, decidedBy, rules) : t("advice.anyRules")}`;
-}
+const paragraph = (sentences: (string | null | undefined)[]) =>
+  sentences.filter(Boolean).join(" ");
 
 export const wordKey = (advice: Advice) =>
   advice.state === "play"
     ? (`play.${advice.play}` as const)
     : (`advice.state.${advice.state}` as const);
 
-/** The reason, and the unconfirmed rule that would change the play, if there is one. */
-export function fullReason(
+export function handLabel({ kind, figure }: ChartRow): string {
+  return kind === "pair"
+    ? `${pipsLabel(figure)},${pipsLabel(figure)}`
+    : String(figure);
+}
+
+export function spotText(t: TFunction, { row, upcard }: PlayAdvice): string {
+  return t(`advice.spot.${row.kind}`, {
+    hand: handLabel(row),
+    upcard: pipsLabel(upcard),
+  });
+}
+
+function doubtText(
+  t: TFunction,
+  play: Play,
+  needed: keyof typeof DOUBT_FORMS,
+  conditions: Condition[],
+): string {
+  // "Surrender if offered" reads only with that condition next to the play.
+  const [first, second, third] = [
+    ...conditions.filter(({ rule }) => rule === "surrender"),
+    ...conditions.filter(({ rule }) => rule !== "surrender"),
+  ].map((condition) => t(`advice.condition.${answerKey(condition)}`));
+  const form = DOUBT_FORMS[needed][third ? 2 : second ? 1 : 0];
+  return t(`advice.doubt.${form}`, {
+    play: t(`play.${play}`),
+    first,
+    second,
+    third,
+  });
+}
+
+/** One sentence for each other play, with the simplest ways to it. */
+function briefDoubts(t: TFunction, doubts: Alternative[]): string[] {
+  return doubts
+    .filter((doubt) => doubt === doubts.find(({ play }) => play === doubt.play))
+    .map(({ play, conditions }) => {
+      if (conditions.length > 1) return doubtText(t, play, "all", conditions);
+      const eachEnough = doubts
+        .filter((doubt) => doubt.play === play && doubt.conditions.length === 1)
+        .flatMap((doubt) => doubt.conditions);
+      return doubtText(t, play, "any", eachEnough);
+    });
+}
+
+function reasonParts(t: TFunction, advice: Advice, rules: KnownRules) {
+  const offer = offerToDecline(advice.spot, rules);
+  const decline = offer && t(`advice.decline.${offer}`);
+  if (advice.state !== "play")
+    return {
+      lead: [t(`advice.hint.${advice.state}`), decline],
+      cause: null,
+      doubts: [],
+    };
+  const { decidedBy, doubts } = groundsOf(advice, rules);
+  const cause = decidedBy
+    ? t(`advice.because.${answerKey(decidedBy)}`)
+    : advice.obstacle && t(`advice.obstacle.${advice.obstacle}`);
+  return { lead: [spotText(t, advice), decline], cause, doubts };
+}
+
+/** Short of room, the deciding rule gives way, then a second other play. The first doubt always stays. */
+export function briefReason(
   t: TFunction,
   advice: Advice,
-  rules: TableRules,
-  unconfirmed: readonly RuleKey[],
+  rules: KnownRules,
 ): string {
-  if (advice.state !== "play") return t(`advice.hint.${advice.state}`);
-  const [doubt] = amongRules(advice.alternatives, unconfirmed);
-  const reason = reasonText(t, advice, rules);
-  return doubt ? `${reason} ${alternativeText(t, doubt)}` : reason;
+  const { lead, cause, doubts } = reasonParts(t, advice, rules);
+  const others = briefDoubts(t, doubts);
+  return (
+    [
+      paragraph([...lead, cause, ...others]),
+      paragraph([...lead, ...others]),
+    ].find(({ length }) => length <= PANEL_CHARACTERS) ??
+    paragraph([...lead, others[0]])
+  );
 }
+
+/** With every way in which the unconfirmed rules could change the play. */
+export function wholeReason(
+  t: TFunction,
+  advice: Advice,
+  rules: KnownRules,
+): string {
+  const { lead, cause, doubts } = reasonParts(t, advice, rules);
+  const others = doubts.map(({ play, conditions }) =>
+    doubtText(t, play, "all", conditions),
+  );
+  return paragraph([...lead, cause, ...others]);
+}
+
+export const fullReason: (
+  t: TFunction,
+  advice: Advice,
+  rules: KnownRules,
+  unconfirmed: unknown,
+) => string = briefReason;

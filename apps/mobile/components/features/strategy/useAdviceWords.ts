@@ -1,11 +1,6 @@
-import {
-  adviceFor,
-  type KnownRules,
-  type Spot,
-  unconfirmedIn,
-} from "@blackjack/rules";
+import { adviceFor, type KnownRules, type Spot } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
-import { fullReason, wordKey } from "./adviceWords";
+import { briefReason, wordKey } from "./adviceWords";
 
 /** The action, or the state that stands in its place, and the line under it. */
 export function useAdviceWords(spot: Spot, rules: KnownRules) {
@@ -13,6 +8,6 @@ export function useAdviceWords(spot: Spot, rules: KnownRules) {
   const advice = adviceFor(spot, rules);
   return {
     word: t(wordKey(advice)),
-    reason: fullReason(t, advice, rules, unconfirmedIn(rules)),
+    reason: briefReason(t, advice, rules),
   };
 }
