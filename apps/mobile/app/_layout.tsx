@@ -8,7 +8,7 @@ import { Routes } from "@/launch/Routes";
 import { useLaunch } from "@/launch/useLaunch";
 import { StoreProvider } from "@/state/StoreProvider";
 
-export const unstable_settings = { anchor: "(play)/index" };
+export const unstable_settings = { anchor: "(play)" };
 
 preventAutoHideAsync();
 

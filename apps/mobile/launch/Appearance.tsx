@@ -1,6 +1,5 @@
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
-import { StyleSheet } from "react-native";
 import { Direction } from "@/components/ui/Direction";
 import { layout } from "@/components/ui/Panel";
 import { Toasts } from "@/components/ui/Toasts";
@@ -24,14 +23,8 @@ export function Appearance({ children }: { children: ReactNode }) {
         {children}
         <Toasts />
       </Direction>
-      <Direction dir="ltr" style={styles.overlay}>
-        <StrayTapGuard />
-      </Direction>
+      <StrayTapGuard />
       <StatusBar style="auto" />
     </SkinProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
-});

@@ -8,6 +8,7 @@ import {
   screen,
   within,
 } from "expo-router/testing-library";
+import { place } from "../fakes/layout";
 import { dumpDatabases, resetDatabases } from "../fakes/sqlite";
 
 const ROUTES = path.join(__dirname, "../../app");
@@ -25,6 +26,7 @@ async function launch() {
 
 export async function install() {
   jest.useRealTimers();
+  place({});
   await resetDatabases();
   await AsyncStorage.clear();
   await launch();

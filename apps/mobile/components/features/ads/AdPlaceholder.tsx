@@ -1,20 +1,17 @@
 import { useEffect, useState, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Dock, Page } from "@/components/layout/Page";
 import { Button } from "@/components/ui/Button";
 import { layout } from "@/components/ui/Panel";
-import { useModal } from "@/components/ui/sheet/useModal";
+import { Dialog } from "@/components/ui/sheet/Dialog";
 import { IconTile } from "@/components/ui/Tile";
 import { Txt } from "@/components/ui/Txt";
-import { useStrayTapGuard } from "@/components/ui/tap/StrayTapGuard";
 import type { LocalAds, ShowingAd } from "@/services/ads";
 
 function Showing({ ad }: { ad: ShowingAd }) {
   const { t } = useTranslation();
-  const overlay = useModal(ad.skip);
   const [left, setLeft] = useState(ad.seconds);
-  useStrayTapGuard();
   useEffect(() => {
     const timer = setInterval(
       () => setLeft((seconds) => Math.max(1, seconds - 1)),
@@ -23,15 +20,7 @@ function Showing({ ad }: { ad: ShowingAd }) {
     return () => clearInterval(timer);
   }, []);
   return (
-    <View
-      ref={overlay}
-      testID={`ad-${ad.kind}`}
-      role="dialog"
-      aria-modal
-      aria-label={t("ad.title")}
-      tabIndex={-1}
-      style={styles.overlay}
-    >
+    <Dialog testID={`ad-${ad.kind}`} label={t("ad.title")} onDismiss={ad.skip}>
       <Page>
         <View style={layout.middle}>
           <IconTile icon="tv" tone="purple" />
@@ -50,7 +39,7 @@ function Showing({ ad }: { ad: ShowingAd }) {
           <Button testID="ad-skip" label={t("ad.skip")} onPress={ad.skip} />
         </Dock>
       </Page>
-    </View>
+    </Dialog>
   );
 }
 
@@ -59,7 +48,3 @@ export function AdPlaceholder({ ads }: { ads: LocalAds }) {
   const ad = useSyncExternalStore(ads.subscribe, ads.showing);
   return ad && <Showing ad={ad} />;
 }
-
-const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFill, outlineWidth: 0 },
-});

@@ -1,45 +1,25 @@
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  type GestureResponderEvent,
   KeyboardAvoidingView,
-  Pressable,
   ScrollView,
   StyleSheet,
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { PAGE_WIDTH, RADIUS, SPACE } from "@/theme/tokens";
+import { PAGE_WIDTH, RADIUS, SPACE, TARGET } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
 import { useCrowded } from "@/theme/useTextScale";
 import { IconButton } from "../IconButton";
-import { Line, layout } from "../Panel";
+import { layout } from "../Panel";
 import { Txt } from "../Txt";
 import { useSpot } from "../tap/Spotlight";
-import { notePress, useStrayTapGuard } from "../tap/StrayTapGuard";
-import { SlideUp } from "./SlideUp";
-import { useModal } from "./useModal";
-
-const CLOSING_DRAG_PX = 120;
-
-function useDragToClose(onClose: () => void) {
-  const [drag, setDrag] = useState<{ from: number; by: number } | null>(null);
-  return {
-    offset: drag?.by ?? 0,
-    handlers: {
-      onStartShouldSetResponder: () => true,
-      onResponderGrant: ({ nativeEvent }: GestureResponderEvent) =>
-        setDrag({ from: nativeEvent.pageY, by: 0 }),
-      onResponderMove: ({ nativeEvent }: GestureResponderEvent) =>
-        drag &&
-        setDrag({ ...drag, by: Math.max(0, nativeEvent.pageY - drag.from) }),
-      onResponderRelease: () =>
-        drag && drag.by > CLOSING_DRAG_PX ? onClose() : setDrag(null),
-      onResponderTerminate: () => setDrag(null),
-    },
-  };
-}
+import { strayTaps } from "../tap/strayTaps";
+import { Touch } from "../tap/Touch";
+import { Dialog } from "./Dialog";
+import { Drawer } from "./Drawer";
+import { useSpareHistoryEntry } from "./systemBack";
 
 /**
  * Goes in a Page's `sheet`. It is drawn in the page rather than in a modal
@@ -60,45 +40,45 @@ export function Sheet({
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { act: dismiss } = useSpot("closeSheet", onClose);
-  const overlay = useModal(dismiss, useIsFocused());
-  const { offset, handlers } = useDragToClose(dismiss);
+  const inFront = useIsFocused();
   // Large text would leave a pinned footer no room above it.
   const pinned = !useCrowded();
-  useStrayTapGuard();
+  useSpareHistoryEntry();
 
   return (
-    <View
-      ref={overlay}
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      tabIndex={-1}
-      onAccessibilityEscape={dismiss}
-      style={styles.overlay}
-    >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={StyleSheet.absoluteFill}
-        onPress={(event) => {
-          notePress(event);
-          dismiss();
-        }}
-      />
+    <Dialog label={title} inFront={inFront} onDismiss={dismiss}>
+      <View style={styles.scrim}>
+        <Touch
+          aria-hidden
+          role="none"
+          tabIndex={-1}
+          anchor="closeSheet"
+          onPress={onClose}
+          style={layout.fill}
+        />
+      </View>
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-        <SlideUp
-          style={[
-            styles.sheet,
-            { paddingBottom: Math.max(bottom, 12), top: offset },
-          ]}
-        >
-          <Line style={styles.head}>
-            <View {...handlers} style={styles.grip}>
+        <Drawer
+          onDraggedAway={() => {
+            strayTaps.asked();
+            dismiss();
+          }}
+          style={[styles.sheet, { paddingBottom: Math.max(bottom, 12) }]}
+          grip={
+            <View style={styles.head}>
               <View style={styles.handle} />
-              <Txt role="heading" aria-level={2} variant="heading">
+              <Txt
+                role="heading"
+                aria-level={2}
+                variant="heading"
+                style={styles.title}
+              >
                 {title}
               </Txt>
             </View>
+          }
+        >
+          <View style={styles.close}>
             <IconButton
               testID="back"
               anchor="closeSheet"
@@ -106,7 +86,7 @@ export function Sheet({
               label={t("common.close")}
               onPress={onClose}
             />
-          </Line>
+          </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
@@ -119,19 +99,14 @@ export function Sheet({
           {pinned && footer && (
             <View style={[layout.stack, styles.footer]}>{footer}</View>
           )}
-        </SlideUp>
+        </Drawer>
       </KeyboardAvoidingView>
-    </View>
+    </Dialog>
   );
 }
 
 const useStyles = themed((skin) => ({
-  overlay: {
-    ...StyleSheet.absoluteFill,
-    backgroundColor: skin.scrim,
-    outlineWidth: 0,
-    overflow: "hidden",
-  },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: skin.scrim },
   frame: {
     flex: 1,
     justifyContent: "flex-end",
@@ -147,27 +122,21 @@ const useStyles = themed((skin) => ({
     backgroundColor: skin.panel,
   },
   head: {
-    paddingStart: SPACE.m,
-    paddingEnd: SPACE.xs,
-    paddingTop: SPACE.xs,
-    gap: 0,
-  },
-  grip: {
-    flex: 1,
-    minHeight: 52,
+    minHeight: 56,
     justifyContent: "center",
-    paddingTop: SPACE.xs,
+    paddingTop: SPACE.s,
   },
+  title: { paddingStart: SPACE.m, paddingEnd: TARGET + SPACE.xs },
   handle: {
     position: "absolute",
-    top: 2,
-    start: "50%",
-    marginStart: -4,
+    top: 6,
+    alignSelf: "center",
     width: 40,
     height: 4,
     borderRadius: 2,
     backgroundColor: skin.outline,
   },
+  close: { position: "absolute", top: SPACE.s, end: SPACE.xs },
   scroller: { flexGrow: 0 },
   body: { paddingHorizontal: SPACE.m, gap: SPACE.s },
   footer: { paddingHorizontal: SPACE.m, paddingTop: 12 },

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useRef, useState } from "react";
+import { createContext, useContext, useEffect, useState } from "react";
 import {
   type GestureResponderEvent,
   StyleSheet,
@@ -6,17 +6,14 @@ import {
   type ViewProps,
 } from "react-native";
 import { PRESSED_OPACITY } from "@/theme/tokens";
-import {
-  contains,
-  fingers,
-  type QuickTapProps,
-  type TapTarget,
-} from "./fingers";
-import { useTapAction } from "./useTapAction";
+import { contains } from "./bounds";
+import { fingers, type TapTarget } from "./fingers";
+import { strayTaps } from "./strayTaps";
+import { type QuickTapProps, useQuickTap } from "./useQuickTap";
 
-const ACTIVATE = [{ name: "activate" }];
+type Target = TapTarget & { gliding(): boolean };
 
-const TargetsContext = createContext(new Set<TapTarget>());
+const TargetsContext = createContext(new Set<Target>());
 
 /**
  * Android sends every finger's events to the view that the first finger hit,
@@ -24,15 +21,19 @@ const TargetsContext = createContext(new Set<TapTarget>());
  */
 function land(
   { nativeEvent }: GestureResponderEvent,
-  targets: Set<TapTarget>,
-  touched?: TapTarget,
+  targets: Set<Target>,
+  touched?: Target,
 ) {
   for (const { identifier, pageX, pageY } of nativeEvent.changedTouches) {
+    const at = { x: pageX, y: pageY };
     const target =
       nativeEvent.touches.length > 1
-        ? [...targets].find(({ bounds }) => contains(bounds(), pageX, pageY))
+        ? [...targets].find(
+            ({ bounds }) =>
+              contains(bounds(), at) && !contains(strayTaps.covered(), at),
+          )
         : touched;
-    fingers.land(identifier, pageX, pageY, target);
+    fingers.land(identifier, at, target?.gliding() ? undefined : target);
   }
 }
 
@@ -40,12 +41,20 @@ const forEachFinger =
   (handle: typeof fingers.move) =>
   ({ nativeEvent }: GestureResponderEvent) => {
     for (const { identifier, pageX, pageY } of nativeEvent.changedTouches)
-      handle(identifier, pageX, pageY);
+      handle(identifier, { x: pageX, y: pageY });
   };
+
+const ACTIVATE = [{ name: "activate" }];
+
+/** TalkBack's double tap is this action. VoiceOver has an event for it, and would read the action's name out. */
+const forScreenReaders = (activate: () => void): ViewProps =>
+  process.env.EXPO_OS === "ios"
+    ? { onAccessibilityTap: activate }
+    : { accessibilityActions: ACTIVATE, onAccessibilityAction: activate };
 
 /** Surrounds a screen's quick taps, and hears every finger on them. */
 export function QuickTapSurface(props: ViewProps) {
-  const [targets] = useState(() => new Set<TapTarget>());
+  const [targets] = useState(() => new Set<Target>());
   return (
     <TargetsContext value={targets}>
       <View
@@ -64,19 +73,20 @@ export function QuickTap({
   onTap,
   anchor,
   disabled,
+  repeats,
   style,
   children,
   ...rest
 }: QuickTapProps) {
   const targets = useContext(TargetsContext);
-  const { fire, ring } = useTapAction(anchor, onTap, disabled);
+  const { view, control, ring } = useQuickTap({
+    onTap,
+    anchor,
+    disabled,
+    repeats,
+  });
   const [pressed, showPressed] = useState(false);
-  const view = useRef<View>(null);
-  const [target] = useState<TapTarget>(() => ({
-    bounds: () => view.current?.getBoundingClientRect(),
-    showPressed,
-    fire,
-  }));
+  const [target] = useState<Target>(() => ({ ...control, showPressed }));
 
   useEffect(() => {
     targets.add(target);
@@ -90,8 +100,7 @@ export function QuickTap({
       role="button"
       aria-disabled={disabled}
       {...rest}
-      accessibilityActions={ACTIVATE}
-      onAccessibilityAction={target.fire}
+      {...forScreenReaders(() => control.fire())}
       onTouchStart={(event) => {
         event.stopPropagation();
         land(event, targets, target);

@@ -1,8 +1,7 @@
-import type { KeyboardEvent } from "react";
+import { type KeyboardEvent, useLayoutEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import type { QuickTapProps } from "./fingers";
 import { watchPointers } from "./pointers";
-import { useTapAction } from "./useTapAction";
+import { type QuickTapProps, useQuickTap } from "./useQuickTap";
 import "./quickTap.css";
 
 const IN_BROWSER: object = {
@@ -17,16 +16,24 @@ export function QuickTap({
   onTap,
   anchor,
   disabled,
+  repeats,
   style,
   children,
   ...rest
 }: QuickTapProps) {
-  const { fire, ring } = useTapAction(anchor, onTap, disabled);
+  const { view, control, ring } = useQuickTap({
+    onTap,
+    anchor,
+    disabled,
+    repeats,
+  });
+  useLayoutEffect(() => {
+    if (view.current instanceof Element)
+      watchPointers(view.current, control.fire);
+  }, [view, control]);
   return (
     <View
-      ref={(view) => {
-        if (view instanceof Element) watchPointers(view, fire);
-      }}
+      ref={view}
       role="button"
       aria-disabled={disabled}
       {...rest}

@@ -1,10 +1,16 @@
 import { createContext, useRef, useState } from "react";
 import { ScrollView, type ScrollViewProps } from "react-native";
 import { SPACE } from "@/theme/tokens";
-import type { Bounds } from "./fingers";
+import type { Bounds } from "./bounds";
+import { fingers } from "./fingers";
+
+/** The end of a glide may be reported before the finger that stopped it. */
+const SETTLING_MS = 100;
 
 type Viewport = {
   bounds(): Bounds | undefined;
+  /** Whether it is still moving from a fling, so that a finger only stops it. */
+  gliding(): boolean;
   /** Scrolls just far enough to show this part of the screen. */
   reveal(part: Bounds): void;
 };
@@ -20,11 +26,13 @@ export function QuickTapScroller(
 ) {
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
+  const glide = useRef({ running: false, movedAt: -Infinity });
   const [viewport] = useState<Viewport>(() => {
     const bounds = () =>
       scroller.current?.getNativeScrollRef()?.getBoundingClientRect();
     return {
       bounds,
+      gliding: () => performance.now() - glide.current.movedAt < SETTLING_MS,
       reveal({ top, bottom }) {
         const shown = bounds();
         if (!shown) return;
@@ -46,6 +54,15 @@ export function QuickTapScroller(
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => {
           offset.current = nativeEvent.contentOffset.y;
+          if (glide.current.running) glide.current.movedAt = performance.now();
+        }}
+        // iOS goes on reporting a finger that has begun to scroll.
+        onScrollBeginDrag={fingers.cancelAll}
+        onMomentumScrollBegin={() => {
+          glide.current.running = true;
+        }}
+        onMomentumScrollEnd={() => {
+          glide.current.running = false;
         }}
       />
     </ViewportContext>

@@ -1,13 +1,14 @@
+import type { Point } from "./bounds";
 import { fingers } from "./fingers";
 
 /** A click this soon after a pointer lifted is that same tap again. */
 const ECHO_MS = 300;
 
-type Control = { fire(): void; liftedAt: number };
+type Control = { fire(finger?: Point): void; liftedAt: number };
 const controls = new WeakMap<Element, Control>();
 
 /** Makes an element marked `data-quick-tap` act when a finger lifts on it. */
-export function watchPointers(element: Element, fire: () => void) {
+export function watchPointers(element: Element, fire: Control["fire"]) {
   controls.set(element, { fire, liftedAt: -ECHO_MS });
 }
 
@@ -39,22 +40,17 @@ function onControl<Type extends keyof WindowEventMap>(
 
 onControl("pointerdown", (event, { fire }, element) => {
   if (event.button !== 0) return;
-  fingers.land(event.pointerId, event.clientX, event.clientY, {
+  fingers.land(event.pointerId, event, {
     bounds: () => element.getBoundingClientRect(),
     showPressed: (pressed) => element.toggleAttribute("data-pressed", pressed),
     fire,
   });
 });
-onControl("pointermove", ({ pointerId, clientX, clientY }) =>
-  fingers.move(pointerId, clientX, clientY),
-);
-onControl(
-  "pointerup",
-  ({ pointerId, clientX, clientY, timeStamp }, control) => {
-    control.liftedAt = timeStamp;
-    fingers.lift(pointerId, clientX, clientY);
-  },
-);
+onControl("pointermove", (event) => fingers.move(event.pointerId, event));
+onControl("pointerup", (event, control) => {
+  control.liftedAt = event.timeStamp;
+  fingers.lift(event.pointerId, event);
+});
 onControl("pointercancel", ({ pointerId }) => fingers.cancel(pointerId));
 onControl("pointerout", ({ pointerId, relatedTarget }, _control, element) => {
   if (!element.contains(relatedTarget as Node | null))
