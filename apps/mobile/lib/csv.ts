@@ -53,7 +53,7 @@ export function csvRounds(rounds: readonly CsvRound[]): string {
       bracketed(round.dealer),
       bracketed(...round.hands),
       bracketed(round.others),
-      new Date(round.createdAt),
+      new Date(round.createdAt).toJSON(),
     ]),
   );
 }
