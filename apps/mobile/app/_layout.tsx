@@ -1,6 +1,9 @@
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
 import { AdPlaceholder } from "@/components/features/ads/AdPlaceholder";
+import { LossToast } from "@/components/features/trouble/LossToast";
+import { RelaunchContext } from "@/components/features/trouble/relaunch";
+import { ScreenCrash } from "@/components/features/trouble/ScreenCrash";
 import { LanguageProvider } from "@/i18n/LanguageProvider";
 import { Appearance } from "@/launch/Appearance";
 import { LaunchTrouble } from "@/launch/LaunchTrouble";
@@ -8,7 +11,12 @@ import { Routes } from "@/launch/Routes";
 import { useLaunch } from "@/launch/useLaunch";
 import { StoreProvider } from "@/state/StoreProvider";
 
-export const unstable_settings = { anchor: "(play)" };
+export const unstable_settings = {
+  anchor: "(play)",
+  screenErrorBoundary: ScreenCrash,
+};
+
+export { AppCrash as ErrorBoundary } from "@/launch/AppCrash";
 
 preventAutoHideAsync();
 
@@ -21,18 +29,21 @@ export default function RootLayout() {
   }, [ready]);
 
   if (!app) return null;
-  const { launched, language, retry } = app;
+  const { launched, language, relaunch } = app;
   return (
     <LanguageProvider saved={language}>
       <Appearance>
-        {launched.trouble ? (
-          <LaunchTrouble trouble={launched.trouble} onRetry={retry} />
-        ) : (
-          <StoreProvider store={launched.store}>
-            <Routes />
-            <AdPlaceholder ads={launched.ads} />
-          </StoreProvider>
-        )}
+        <RelaunchContext value={relaunch}>
+          {launched.failure ? (
+            <LaunchTrouble {...launched.failure} />
+          ) : (
+            <StoreProvider store={launched.store}>
+              <Routes />
+              <AdPlaceholder ads={launched.ads} />
+              <LossToast />
+            </StoreProvider>
+          )}
+        </RelaunchContext>
       </Appearance>
     </LanguageProvider>
   );

@@ -1,72 +1,81 @@
-import { useState } from "react";
+import { useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Page, Scroller } from "@/components/layout/Page";
+import { RelaunchContext } from "@/components/features/trouble/relaunch";
+import { TroublePage } from "@/components/features/trouble/TroublePage";
+import { useOtherRecords } from "@/components/features/trouble/useOtherRecords";
 import { Button } from "@/components/ui/Button";
+import type { IconName } from "@/components/ui/Icon";
 import { Note } from "@/components/ui/Note";
-import { layout } from "@/components/ui/Panel";
-import { IconTile } from "@/components/ui/Tile";
-import { Txt } from "@/components/ui/Txt";
-import { setRecordsAside } from "@/storage/openDatabase";
-import type { Trouble } from "./launch";
+import type { Failure, FailureKind } from "@/storage/failures";
 
-export function LaunchTrouble({
-  trouble,
-  onRetry,
-}: {
-  trouble: Trouble;
-  onRetry: () => void;
-}) {
+const LOOKS: Record<FailureKind, { icon?: IconName; canRetry: boolean }> = {
+  otherTab: { icon: "copy", canRetry: false },
+  insecure: { icon: "lock", canRetry: false },
+  privateWindow: { icon: "eye-off", canRetry: false },
+  newer: { canRetry: false },
+  notLoaded: { icon: "wifi-off", canRetry: true },
+  stalled: { icon: "clock", canRetry: true },
+  full: { icon: "hard-drive", canRetry: true },
+  damaged: { canRetry: true },
+  unknown: { canRetry: true },
+};
+
+function Choices({ isDamaged }: { isDamaged: boolean }) {
   const { t } = useTranslation();
+  const relaunch = useContext(RelaunchContext);
+  const { hasSetAside, switchTo } = useOtherRecords();
   const [asking, setAsking] = useState(false);
-
-  function setAside() {
-    setAsking(false);
-    setRecordsAside(Date.now()).then(onRetry, onRetry);
-  }
-
-  const choices = asking ? (
-    <>
-      <Note text={t("storage.setAsideBody")} />
-      <Button
-        testID="confirm"
-        look="danger"
-        label={t("storage.setAside")}
-        onPress={setAside}
-      />
-      <Button label={t("common.cancel")} onPress={() => setAsking(false)} />
-    </>
-  ) : (
+  if (asking)
+    return (
+      <>
+        <Note text={t("storage.setAsideBody")} />
+        <Button
+          testID="confirm"
+          look="danger"
+          label={t("storage.setAside")}
+          onPress={() => switchTo("empty")}
+        />
+        <Button label={t("common.cancel")} onPress={() => setAsking(false)} />
+      </>
+    );
+  return (
     <>
       <Button
         testID="retry"
         look="main"
         label={t("common.retry")}
-        onPress={onRetry}
+        onPress={relaunch}
       />
-      <Button
-        testID="set-aside"
-        label={t("storage.setAside")}
-        onPress={() => setAsking(true)}
-      />
+      {hasSetAside && (
+        <Button
+          testID="other-records"
+          label={t("storage.otherRecords")}
+          onPress={() => switchTo("setAside")}
+        />
+      )}
+      {isDamaged && (
+        <Button
+          testID="set-aside"
+          label={t("storage.setAside")}
+          onPress={() => setAsking(true)}
+        />
+      )}
     </>
   );
+}
+
+export function LaunchTrouble({ kind, detail }: Failure) {
+  const { t } = useTranslation();
+  const { icon, canRetry } = LOOKS[kind];
   return (
-    <Page>
-      <Scroller dock={trouble === "damaged" && choices}>
-        <View testID={`trouble-${trouble}`} role="alert" style={layout.middle}>
-          <IconTile
-            icon={trouble === "otherTab" ? "copy" : "alert-triangle"}
-            tone="gold"
-          />
-          <Txt role="heading" aria-level={1} variant="title" centered>
-            {t(`storage.${trouble}.title`)}
-          </Txt>
-          <Txt ink="muted" centered>
-            {t(`storage.${trouble}.body`)}
-          </Txt>
-        </View>
-      </Scroller>
-    </Page>
+    <TroublePage
+      testID={`trouble-${kind}`}
+      icon={icon}
+      title={t(`storage.${kind}.title`)}
+      body={t(`storage.${kind}.body`)}
+      detail={detail}
+    >
+      {canRetry && <Choices isDamaged={kind === "damaged"} />}
+    </TroublePage>
   );
 }

@@ -4,6 +4,7 @@ import { LeagueSpartan_700Bold } from "@expo-google-fonts/league-spartan/700Bold
 import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
 import { host } from "@/storage/host";
+import { closeDatabase } from "@/storage/openDatabase";
 import { preferences } from "@/storage/preferences";
 import { FONTS } from "@/theme/tokens";
 import { type Launch, launch } from "./launch";
@@ -20,8 +21,7 @@ export function useLaunch() {
   const [language, setLanguage] = useState<string | null>(null);
   const [launched, setLaunched] = useState<Launch | null>(null);
   const [start] = useState(
-    () => () =>
-      launch(() => setLaunched({ trouble: "otherTab" })).then(setLaunched),
+    () => () => launch((failure) => setLaunched({ failure })).then(setLaunched),
   );
 
   useEffect(() => {
@@ -32,6 +32,12 @@ export function useLaunch() {
       .then((saved) => setLanguage(saved ?? "system"));
   }, [start]);
 
+  const relaunch = () =>
+    host.relaunch(() => {
+      setLaunched(null);
+      closeDatabase().then(start);
+    });
+
   if (!launched || !language || !(fontsLoaded || fontError)) return null;
-  return { launched, language, retry: () => host.relaunch(start) };
+  return { launched, language, relaunch };
 }

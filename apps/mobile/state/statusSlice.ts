@@ -1,20 +1,44 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { Failure } from "@/storage/failures";
 
-export type SlowTask = "signIn" | "billing" | "ad" | "export";
+export type SlowTask = "signIn" | "google" | "billing" | "ad" | "export";
 
 const IDLE: Record<SlowTask, boolean> = {
   signIn: false,
+  google: false,
   billing: false,
   ad: false,
   export: false,
 };
 
+type Status = {
+  savingFails: boolean;
+  savingFailure: Failure | null;
+  /** Why entries were given up, until the player has read of it. */
+  loss: string | null;
+  busy: typeof IDLE;
+};
+
+const ALL_WELL: Status = {
+  savingFails: false,
+  savingFailure: null,
+  loss: null,
+  busy: IDLE,
+};
+
 export const statusSlice = createSlice({
   name: "status",
-  initialState: { savingFails: false, busy: IDLE },
+  initialState: ALL_WELL,
   reducers: {
-    savingChanged(status, { payload }: PayloadAction<{ failing: boolean }>) {
-      status.savingFails = payload.failing;
+    savingChanged(
+      status,
+      { payload }: PayloadAction<{ failing: Failure | null }>,
+    ) {
+      status.savingFails = payload.failing !== null;
+      status.savingFailure = payload.failing;
+    },
+    lossChanged(status, { payload }: PayloadAction<string | null>) {
+      status.loss = payload;
     },
     busyChanged(
       status,
@@ -25,4 +49,4 @@ export const statusSlice = createSlice({
   },
 });
 
-export const { savingChanged, busyChanged } = statusSlice.actions;
+export const { savingChanged, lossChanged, busyChanged } = statusSlice.actions;

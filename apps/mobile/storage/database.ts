@@ -1,10 +1,13 @@
-import type { SQLiteDatabase } from "expo-sqlite";
-import type { Journal } from "./journal";
+import { within } from "@/lib/within";
+import type { Backlog } from "./backlog";
+import { type Failure, failureOf, StorageError } from "./failures";
 import type { Edit } from "./schema";
-import { readerOf, type Select, writerOf } from "./sql";
+import type { Select } from "./sql";
 
 const RETRY_MS = 2000;
-const AFTER_PAINT_MS = 60;
+const LONGEST_WRITE_MS = 3000;
+const LONGEST_READ_MS = 15_000;
+const NO_ANSWER = "The database doesn't answer";
 
 /** The one queue in front of the database. */
 export type Database = {
@@ -12,90 +15,77 @@ export type Database = {
   save(edits: readonly Edit[]): void;
   /** Resolves once all that was saved is on disk, and rejects if it can't be. */
   flush(): Promise<void>;
-  /** Runs after every earlier save, so it never sees stale records. */
+  /** Sees every earlier save, whether or not the disk has taken it. */
   read<T>(query: (select: Select) => Promise<T>): Promise<T>;
-  watch(listener: (failing: boolean) => void): void;
+  /** Tells why saving fails, and null when it works again. */
+  watch(listener: (failure: Failure | null) => void): void;
 };
 
 export function queuedDatabase(
-  db: SQLiteDatabase,
-  editsBefore = 0,
-  journal?: Journal,
-): Database {
-  const write = writerOf(db);
-  const select = readerOf(db);
-  let written = editsBefore;
-  const left = journal?.read();
-  // The database may have taken some of what the last run left behind.
-  const backlog =
-    left && left.from <= written ? left.edits.slice(written - left.from) : [];
-  const keepBacklog = () => journal?.keep({ from: written, edits: backlog });
+  backlog: Backlog,
+): Database & { stop(): Promise<void> } {
   let turn: Promise<unknown> = Promise.resolve();
-  let retry: ReturnType<typeof setTimeout> | null = null;
-  let report = (_failing: boolean) => {};
+  let failure: Failure | null = null;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let listener = (_failure: Failure | null) => {};
 
-  function markWritten(count: number) {
-    backlog.splice(0, count);
-    written += count;
-    keepBacklog();
+  function report(next: Failure | null) {
+    if (next?.detail === failure?.detail) return;
+    failure = next;
+    listener(failure);
   }
 
-  /** A commit can land and still report failure, and its edits can't all be repeated. */
-  async function dropWhatLanded() {
-    const [progress] = await select<{ editsWritten: number }>(
-      "SELECT editsWritten FROM progress",
-    );
-    if (progress) markWritten(progress.editsWritten - written);
-  }
-
-  async function writeBacklog() {
-    if (backlog.length === 0) return;
-    const wasFailing = retry !== null;
-    if (retry) clearTimeout(retry);
-    try {
-      if (wasFailing) await dropWhatLanded();
-      const batch = [...backlog];
-      await write(batch, written + batch.length);
-      markWritten(batch.length);
-    } catch (error) {
-      retry = setTimeout(writeSoon, RETRY_MS);
-      if (!wasFailing) report(true);
-      throw error;
-    }
-    retry = null;
-    if (!wasFailing) return;
-    report(false);
-    writeSoon();
-  }
-
-  function read<T>(query: (select: Select) => Promise<T>): Promise<T> {
-    const result = turn.then(writeBacklog).then(() => query(select));
+  function inTurn<T>(task: () => Promise<T>) {
+    const result = turn.then(task);
     turn = result.catch(() => {});
     return result;
   }
 
-  const flush = () => read(async () => {});
+  async function writeAll() {
+    clearTimeout(retry);
+    try {
+      while (!backlog.isEmpty()) await backlog.write();
+    } catch (error) {
+      retry = setTimeout(writeSoon, RETRY_MS);
+      report(failureOf(error));
+      throw error;
+    }
+    report(null);
+  }
+
+  function flush() {
+    const stall = setTimeout(
+      () => report({ kind: "stalled", detail: NO_ANSWER }),
+      LONGEST_WRITE_MS,
+    );
+    return inTurn(writeAll).finally(() => clearTimeout(stall));
+  }
 
   function writeSoon() {
     flush().catch(() => {});
   }
 
-  keepBacklog();
   writeSoon();
 
   return {
     save(edits) {
-      backlog.push(...edits);
-      keepBacklog();
-      if (retry) return;
-      // With a journal the edits are safe already, so the write can wait for the paint.
-      if (journal) setTimeout(writeSoon, AFTER_PAINT_MS);
-      else writeSoon();
+      if (edits.length === 0) return;
+      backlog.add(edits);
+      if (!failure) writeSoon();
     },
     flush,
-    read,
-    watch(listener) {
-      report = listener;
+    async read(query) {
+      if (failure?.kind === "stalled")
+        throw new StorageError("stalled", NO_ANSWER);
+      return within(
+        LONGEST_READ_MS,
+        inTurn(() => backlog.readThrough(query)),
+      );
     },
+    watch(next) {
+      listener = next;
+      if (failure) listener(failure);
+    },
+    stop: () => inTurn(async () => clearTimeout(retry)),
   };
 }

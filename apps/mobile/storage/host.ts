@@ -1,6 +1,9 @@
 /** What the place the app runs in needs around its database. A phone runs one copy of the app. */
 export const host = {
-  canStore: () => true,
-  claim: async (_onWaiting: () => void) => {},
+  /** Resolves once this copy of the app may open the records. */
+  claim: async () => {},
+  isWaitingForClaim: () => false,
   relaunch: (launchAgain: () => void) => launchAgain(),
+  /** Whether a relaunch restarts the database and keeps what was queued for it. */
+  relaunchMendsSaving: false,
 };

@@ -1,29 +1,38 @@
+import { StorageError } from "./failures";
 import type { host as phoneHost } from "./host";
 
 const LOCK = "blackjack.records";
-/** A reloading page lets go of the lock well within this time. */
-const PATIENCE_MS = 700;
 
-let claimed: Promise<void> | null = null;
+let isWaiting = false;
+
+/** Only one tab can open the database, so this waits for the others to close. */
+const holdLock = () =>
+  new Promise<void>((resolve, reject) => {
+    navigator.locks
+      .request(LOCK, () => {
+        resolve();
+        return new Promise(() => {});
+      })
+      .catch(reject);
+  });
 
 export const host: typeof phoneHost = {
-  canStore: () => window.isSecureContext,
-
-  /** Only one tab can open the database, so this waits for the others to close. */
-  claim(onWaiting) {
-    claimed ??= new Promise((resolve, reject) => {
-      const timer = setTimeout(onWaiting, PATIENCE_MS);
-      navigator.locks
-        .request(LOCK, () => {
-          clearTimeout(timer);
-          resolve();
-          return new Promise(() => {});
-        })
-        .catch(reject);
-    });
-    return claimed;
+  async claim() {
+    if (!window.isSecureContext)
+      throw new StorageError("insecure", `${location.origin} is not secure`);
+    isWaiting = true;
+    try {
+      await Promise.all([navigator.storage.getDirectory(), holdLock()]);
+    } catch (error) {
+      throw new StorageError("privateWindow", String(error));
+    } finally {
+      isWaiting = false;
+    }
   },
+
+  isWaitingForClaim: () => isWaiting,
 
   // expo-sqlite's worker never recovers from a failed start.
   relaunch: () => window.location.reload(),
+  relaunchMendsSaving: true,
 };

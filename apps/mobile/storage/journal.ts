@@ -1,12 +1,12 @@
-import type { Edit } from "./schema";
+/** The write queue as text that outlives the app. */
+export type Journal = {
+  /** What the last run left, in each place that it is kept. */
+  copies: readonly string[];
+  append(line: string): void;
+  replace(lines: string): void;
+};
 
-/** Edits that the database doesn't have yet, after the `from` edits that it had. */
-export type Pending = { from: number; edits: readonly Edit[] };
-
-/** A copy of the write queue that outlives the app. */
-export type Journal = { read(): Pending | null; keep(pending: Pending): void };
-
-/** A phone keeps no copy: its SQLite runs in the app itself, and writes as each action arrives. */
-export function journalFor(_file: string): Journal | undefined {
-  return undefined;
+/** A phone keeps none: its SQLite runs in the app itself, and writes as each action arrives. */
+export async function openJournal(_file: string): Promise<Journal | null> {
+  return null;
 }

@@ -1,66 +1,86 @@
-import {
-  deleteDatabaseAsync,
-  openDatabaseAsync,
-  type SQLiteDatabase,
-} from "expo-sqlite";
+import { AppState } from "react-native";
+import { backlogOf, readEditsWritten } from "./backlog";
+import { connectionTo } from "./connection";
 import { type Database, queuedDatabase } from "./database";
-import { journalFor } from "./journal";
+import { host } from "./host";
+import { openJournal } from "./journal";
 import { MIGRATIONS } from "./migrations";
 import { openFile } from "./openFile";
 import { preferences } from "./preferences";
+import { recordsFiles } from "./recordsFiles";
+import { readFormat, upgrade } from "./upgrade";
 
-const FIRST_FILE = "records.db";
+const FIRST_FORMAT_WITH_JOURNAL = 2;
 
-export class NewerRecordsError extends Error {}
+export type OpenDatabase = Database & {
+  /** Tells of entries that had to be given up, even before anyone listened. */
+  watchLosses(listener: (detail: string) => void): void;
+};
 
-async function migrate(db: SQLiteDatabase, expectRecords: boolean) {
-  const header = await db.getFirstAsync<{ version: number; objects: number }>(
-    "SELECT user_version AS version, (SELECT count(*) FROM sqlite_master) AS objects FROM pragma_user_version",
-  );
-  if (!header) throw new Error("The database has no header");
-  if (header.version > MIGRATIONS.length) throw new NewerRecordsError();
-  if (header.version < 1 && (expectRecords || header.objects > 0))
-    throw new Error("The database has lost its records");
-  for (const [index, step] of MIGRATIONS.entries()) {
-    if (index < header.version) continue;
-    await db.withTransactionAsync(async () => {
-      await (typeof step === "string" ? db.execAsync(step) : step(db));
-      await db.execAsync(`PRAGMA user_version = ${index + 1}`);
-    });
-  }
-}
+// Android hands a second opener of a file the first one's native object, and closes it when either is collected.
+let opened: Promise<OpenDatabase> | null = null;
+const closers: (() => unknown)[] = [];
 
-/** Throws, with the file untouched, when it is unreadable or from a newer version. */
-export async function openDatabase(): Promise<Database> {
-  const [chosen, created] = await Promise.all([
-    preferences.get("recordsFile"),
+async function open(): Promise<OpenDatabase> {
+  await host.claim();
+  const [{ inUse: file }, created] = await Promise.all([
+    recordsFiles(),
     preferences.get("recordsCreated"),
   ]);
-  const file = chosen ?? FIRST_FILE;
-  const db = await openFile(file);
-  await migrate(db, created === file);
-  await db.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;");
-  if (created !== file) await preferences.set("recordsCreated", file);
-  const progress = await db.getFirstAsync<{ editsWritten: number }>(
-    "SELECT editsWritten FROM progress",
-  );
-  return queuedDatabase(db, progress?.editsWritten, journalFor(file));
+  const opening = openFile(file);
+  closers.push(() => opening.then((db) => db.closeAsync()).catch(() => {}));
+  const [db, journal] = await Promise.all([opening, openJournal(file)]);
+  const connection = connectionTo(db);
+
+  // Asked for alongside the format, which then says whether the file should have it.
+  const progress = readEditsWritten(connection.run);
+  const [format] = await Promise.all([
+    readFormat(connection.run, created === file),
+    progress.catch(() => {}),
+    db.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON"),
+  ]);
+  const written = format < FIRST_FORMAT_WITH_JOURNAL ? 0 : await progress;
+
+  const unheard: string[] = [];
+  let onLoss = (detail: string) => void unheard.push(detail);
+  const backlogAt = (format: number, written: number) =>
+    backlogOf(connection, journal, { format, written }, (detail) =>
+      onLoss(detail),
+    );
+  let backlog = backlogAt(format, written);
+  if (format < MIGRATIONS.length) {
+    await backlog.write();
+    await upgrade(db, connection, format);
+    backlog = backlogAt(MIGRATIONS.length, backlog.count());
+  }
+  // A full disk must not keep sound records shut. The next launch tries again.
+  if (created !== file)
+    await preferences.set("recordsCreated", file).catch(() => {});
+
+  const { stop, ...database } = queuedDatabase(backlog);
+  // Timers stop in the background, so a failed write gets a try on the way out and on the way back.
+  const appState = AppState.addEventListener("change", () => {
+    if (!backlog.isEmpty()) database.flush().catch(() => {});
+  });
+  closers.push(stop, () => appState.remove());
+  return {
+    ...database,
+    watchLosses(listener) {
+      onLoss = (detail) => void listener(detail);
+      const [first] = unheard.splice(0);
+      if (first) listener(first);
+    },
+  };
 }
 
-/**
- * Leaves an unreadable file where it is, and has the next launch use a new one.
- * Throws when no new one can be written: the old file may then be sound and the device full.
- */
-export async function setRecordsAside(now: number) {
-  const file = `records-${now}.db`;
-  const db = await openDatabaseAsync(file);
-  try {
-    await migrate(db, false);
-  } catch (error) {
-    await db.closeAsync();
-    await deleteDatabaseAsync(file);
-    throw error;
-  }
-  await preferences.remove("profileId");
-  await preferences.set("recordsFile", file);
+/** Opens the records once, however often it is called. A file that can't be used is left untouched. */
+export function openDatabase() {
+  opened ??= open();
+  return opened;
+}
+
+/** Lets go of the file, or of a failed attempt to open it, once what is queued has had its turn. */
+export async function closeDatabase() {
+  opened = null;
+  for (const close of closers.splice(0).reverse()) await close();
 }

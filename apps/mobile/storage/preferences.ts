@@ -5,6 +5,7 @@ type Key =
   | "language"
   | "lastAppOpenAdAt"
   | "recordsFile"
+  | "recordsSetAside"
   | "recordsCreated"
   | "localAds"
   | "localBilling";

@@ -1,8 +1,4 @@
-import type {
-  SQLiteBindValue,
-  SQLiteDatabase,
-  SQLiteStatement,
-} from "expo-sqlite";
+import type { SQLiteBindValue } from "expo-sqlite";
 import {
   type Edit,
   NUMBERED_BY,
@@ -10,18 +6,13 @@ import {
   type TableName,
   type Tables,
 } from "./schema";
-import { decoded, encoded } from "./tables";
+import { decoded, type encoded } from "./tables";
 
 /** Rows as SQLite gives them. */
 export type Select = <T>(
   sql: string,
   ...values: SQLiteBindValue[]
 ) => Promise<T[]>;
-
-export const readerOf =
-  (db: SQLiteDatabase): Select =>
-  (sql, ...values) =>
-    db.getAllAsync(sql, values);
 
 /** The records of one table. `rest` is what follows the table's name in the query. */
 export async function selectRecords<T extends TableName>(
@@ -37,7 +28,19 @@ export async function selectRecords<T extends TableName>(
   return rows.map((row) => decoded(table, row));
 }
 
-type Statement = [sql: string, values: SQLiteBindValue[]];
+export type Statement = [sql: string, values: SQLiteBindValue[]];
+export type Encode = typeof encoded;
+
+/** For edits of an earlier format, which name columns that today's tables may lack. */
+export const encodedByValue: Encode = (_table, fields) =>
+  Object.fromEntries(
+    Object.entries(fields).map(([name, value]) => [
+      name,
+      typeof value === "object" && value !== null
+        ? JSON.stringify(value)
+        : value,
+    ]),
+  );
 
 /** SQLite checks a unique number row by row, so the rows pass through the negative numbers. */
 function shiftStatements({ table, sessionId, from, by }: Shift): Statement[] {
@@ -55,10 +58,10 @@ function shiftStatements({ table, sessionId, from, by }: Shift): Statement[] {
 }
 
 /** Only table and column names are written into the text; every value is bound. */
-function statementOf(edit: Exclude<Edit, Shift>): Statement {
+function statementOf(edit: Exclude<Edit, Shift>, encode: Encode): Statement {
   if (edit.op === "drop")
     return [`DELETE FROM ${edit.table} WHERE id = ?`, [edit.id]];
-  const fields = encoded(
+  const fields = encode(
     edit.table,
     edit.op === "put" ? edit.record : edit.fields,
   );
@@ -70,37 +73,8 @@ function statementOf(edit: Exclude<Edit, Shift>): Statement {
       `UPDATE ${edit.table} SET (${columns}) = (${marks}) WHERE id = ?`,
       [...values, edit.id],
     ];
-  // A commit can land and still report failure, so a retry must be harmless.
-  return [
-    `INSERT INTO ${edit.table} (${columns}) VALUES (${marks}) ON CONFLICT (id) DO NOTHING`,
-    values,
-  ];
+  return [`INSERT INTO ${edit.table} (${columns}) VALUES (${marks})`, values];
 }
 
-const statementsOf = (edit: Edit) =>
-  edit.op === "shift" ? shiftStatements(edit) : [statementOf(edit)];
-
-/** Returns a function that writes a list of edits whole or not at all, with the count of all edits so far. */
-export function writerOf(db: SQLiteDatabase) {
-  const prepared = new Map<string, SQLiteStatement>();
-
-  async function run(sql: string, values: SQLiteBindValue[]) {
-    const statement = prepared.get(sql) ?? (await db.prepareAsync(sql));
-    // A statement that failed reports its error again when it is next reset.
-    prepared.delete(sql);
-    try {
-      await statement.executeAsync(values);
-    } catch (error) {
-      await statement.finalizeAsync().catch(() => {});
-      throw error;
-    }
-    prepared.set(sql, statement);
-  }
-
-  return (edits: readonly Edit[], editsWritten: number) =>
-    db.withTransactionAsync(async () => {
-      for (const statement of edits.flatMap(statementsOf))
-        await run(...statement);
-      await run("UPDATE progress SET editsWritten = ?", [editsWritten]);
-    });
-}
+export const statementsOf = (edit: Edit, encode: Encode) =>
+  edit.op === "shift" ? shiftStatements(edit) : [statementOf(edit, encode)];

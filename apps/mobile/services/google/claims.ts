@@ -1,8 +1,8 @@
-import type { Identity } from "./identity";
-
 const CLOCK_SKEW_MS = 5 * 60 * 1000;
 
 export type Claims = Record<string, unknown>;
+
+export type Identity = { subject: string; email: string };
 
 type Expected = {
   issuer: string;

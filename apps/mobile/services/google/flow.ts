@@ -15,6 +15,9 @@ export const googleFlow: GoogleFlow = {
     usePKCE: true,
   }),
 
+  // The system's sheet covers the app, shows its own errors and has a Cancel button.
+  awaitUser: (reply) => reply,
+
   async readClaims({ clientId, redirectUri, codeVerifier }, { code }) {
     if (!code || !codeVerifier) return;
     const { idToken } = await exchangeCodeAsync(

@@ -6,6 +6,8 @@ export type GoogleFlow = {
     AuthRequestConfig,
     "redirectUri" | "responseType" | "usePKCE"
   >;
+  /** The user may take any time. Rejects if the issuer is what they are waiting for. */
+  awaitUser<T>(reply: Promise<T>): Promise<T>;
   /** Undefined for a missing or unsound ID token. Rejects when a request fails. */
   readClaims(
     request: AuthRequest,

@@ -1,13 +1,22 @@
 import { AuthRequest, Prompt } from "expo-auth-session";
 import { randomUUID } from "expo-crypto";
-import { identityFromClaims } from "./claims";
+import { TimedOut, within } from "@/lib/within";
+import { type Identity, identityFromClaims } from "./claims";
 import { googleFlow } from "./flow";
-import { AUTHORIZATION_ENDPOINT, CLIENT_ID, ISSUER } from "./settings";
+import {
+  AUTHORIZATION_ENDPOINT,
+  CLIENT_ID,
+  ISSUER,
+  LONGEST_ANSWER_MS,
+} from "./settings";
 
 export type IdentityProblem =
-  "cancelled" | "refused" | "invalidToken" | "popupBlocked" | "failed";
-
-export type Identity = { subject: string; email: string };
+  | "cancelled"
+  | "refused"
+  | "invalidToken"
+  | "popupBlocked"
+  | "timedOut"
+  | "failed";
 
 type SignInOutcome =
   | { identity: Identity; problem?: undefined }
@@ -26,6 +35,7 @@ export const googleIdentity: IdentityService = {
     try {
       return await askGoogle(CLIENT_ID);
     } catch (error) {
+      if (error instanceof TimedOut) return { problem: "timedOut" };
       return { problem: isPopupBlocked(error) ? "popupBlocked" : "failed" };
     }
   },
@@ -41,16 +51,21 @@ async function askGoogle(clientId: string): Promise<SignInOutcome> {
     state: randomUUID(),
     extraParams: { nonce },
   });
-  const result = await request.promptAsync({
-    authorizationEndpoint: AUTHORIZATION_ENDPOINT,
-  });
+  const result = await googleFlow.awaitUser(
+    request.promptAsync({
+      authorizationEndpoint: AUTHORIZATION_ENDPOINT,
+    }),
+  );
   if (result.type === "error") {
     const isRefusal = result.error?.code === "access_denied";
     return { problem: isRefusal ? "refused" : "failed" };
   }
   if (result.type !== "success") return { problem: "cancelled" };
 
-  const claims = await googleFlow.readClaims(request, result.params);
+  const claims = await within(
+    LONGEST_ANSWER_MS,
+    googleFlow.readClaims(request, result.params),
+  );
   const expected = { issuer: ISSUER, clientId, nonce, nowMs: Date.now() };
   const identity = claims && identityFromClaims(claims, expected);
   return identity ? { identity } : { problem: "invalidToken" };

@@ -6,6 +6,8 @@ export const ISSUER =
 // Not read from the discovery document: a popup has to open straight after the tap.
 export const AUTHORIZATION_ENDPOINT = `${ISSUER}/o/oauth2/v2/auth`;
 
+export const LONGEST_ANSWER_MS = 10_000;
+
 export const CLIENT_ID = Platform.select({
   ios: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
   android: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,

@@ -2,7 +2,7 @@ import { FULL_CREDITS } from "@blackjack/rules";
 import { hashPassword, passwordMatches } from "@/auth/passwords";
 import { canHash } from "@/auth/pbkdf2";
 import type { IdentityProblem } from "@/services/google/identity";
-import { findAccount, findProfile } from "@/storage/profiles";
+import { findAccount, findProfile, findSignedInId } from "@/storage/profiles";
 import type { Edit, Profile, Records } from "@/storage/schema";
 import { readProfile } from "@/storage/workingSet";
 import type { Dependencies } from "../dependencies";
@@ -28,12 +28,13 @@ export function newProfileEdits(
   { newId, now }: Dependencies,
   who: Who,
   id = newId(),
+  language = "system",
 ): Edit[] {
   return [
     put("profiles", {
       ...who,
       id,
-      language: "system",
+      language,
       signedIn: false,
       createdAt: now(),
     }),
@@ -51,41 +52,51 @@ export function newProfileEdits(
 }
 
 const openProfile =
-  (records: Partial<Records> | null): Thunk =>
+  (records: Partial<Records>): Thunk =>
   (dispatch) => {
     dispatch(profileOpened(records));
     dispatch(refreshPlan()).catch(() => {});
   };
 
-/** Reads the profile that was signed in when the app last ran. */
+/** Reads the profile that the records have as signed in. */
 export const resumeProfile =
   (): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { preferences, database }) => {
-    const id = await preferences.get("profileId");
-    if (id)
-      dispatch(
-        openProfile(await database.read((select) => readProfile(select, id))),
-      );
+  async (dispatch, getState, { database }) => {
+    const before = getState().records;
+    const records = await database.read(async (select) => {
+      const id = await findSignedInId(select);
+      return id ? readProfile(select, id) : null;
+    });
+    // A card tapped meanwhile isn't in what was read.
+    if (getState().records !== before) return dispatch(resumeProfile());
+    dispatch(records ? openProfile(records) : profileOpened(null));
   };
 
 /** Signs in to this person's profile, making it (with `alongside`) the first time. */
 const enter =
   (who: Who, alongside: Edit[] = []): Thunk<Promise<undefined>> =>
   async (dispatch, _getState, dependencies) => {
-    const known = await dependencies.database.read((select) =>
+    const { database, preferences, newId } = dependencies;
+    const known = await database.read((select) =>
       findProfile(select, who.kind, who.externalId),
     );
-    const id = known?.id ?? dependencies.newId();
-    dependencies.database.save(
-      known
-        ? [set("profiles", id, { email: who.email })]
-        : [...alongside, ...newProfileEdits(dependencies, who, id)],
-    );
-    const records = await dependencies.database.read((select) =>
-      readProfile(select, id),
-    );
-    await dependencies.preferences.set("profileId", id);
+    const id = known?.id ?? newId();
+    if (!known) {
+      const language = (await preferences.get("language")) ?? "system";
+      database.save([
+        ...alongside,
+        ...newProfileEdits(dependencies, who, id, language),
+      ]);
+    }
+    const records = await database.read((select) => readProfile(select, id));
+    if (!records) throw new Error("The profile wasn't saved");
+    dispatch(signOut());
     dispatch(openProfile(records));
+    dispatch(
+      recordsEdited([
+        set("profiles", id, { email: who.email, signedIn: true }),
+      ]),
+    );
   };
 
 const signingIn = (task: Thunk<Promise<SignInProblem | undefined>>) =>
@@ -123,24 +134,34 @@ export const signInWithEmail = (email: string, password: string) =>
     return dispatch(enter({ kind: "local", externalId: account.id, email }));
   });
 
+/** The other ways in stay open while Google is being asked, and the first to finish counts. */
 export const signInWithGoogle = () =>
-  signingIn(async (dispatch, _getState, { identity, isOffline }) => {
-    if (await isOffline()) return "offline";
-    if (!identity.isSetUp) return "notSetUp";
-    const answer = await identity.signIn();
-    if (!answer.identity) return answer.problem;
-    const { subject, email } = answer.identity;
-    return dispatch(enter({ kind: "google", externalId: subject, email }));
-  });
+  oneAtATime<SignInProblem | "busy" | undefined>(
+    "google",
+    async (dispatch, getState, { identity, isOffline }) => {
+      if (await isOffline()) return "offline";
+      if (!identity.isSetUp) return "notSetUp";
+      const before = getState().records;
+      const answer = await identity.signIn();
+      if (getState().records !== before) return "cancelled";
+      if (!answer.identity) return answer.problem;
+      const { subject, email } = answer.identity;
+      return dispatch(
+        signingIn(enter({ kind: "google", externalId: subject, email })),
+      );
+    },
+  );
 
 export const signOut =
-  (): Thunk<Promise<void>> =>
-  async (dispatch, _getState, { preferences }) => {
+  (): Thunk =>
+  (dispatch, getState, { database }) => {
+    const profile = selectProfile(getState());
+    if (!profile) return;
+    database.save([set("profiles", profile.id, { signedIn: false })]);
     dispatch(profileOpened(null));
-    await preferences.remove("profileId");
   };
 
-/** The database removes every record under the profile along with it. */
+/** The database removes every record under the profile along with it. Its language goes too. */
 export const deleteAccount =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, { database }) => {
@@ -150,14 +171,16 @@ export const deleteAccount =
       drop("profiles", profile.id),
       drop("accounts", profile.externalId),
     ]);
-    await dispatch(signOut());
+    dispatch(profileOpened(null));
+    await dispatch(saveLanguage("system"));
   };
 
+/** The device keeps the latest choice as well, for the sign-in screen. */
 export const saveLanguage =
   (language: string): Thunk<Promise<void>> =>
   async (dispatch, getState, { preferences }) => {
     const profile = selectProfile(getState());
-    if (profile)
+    if (profile && profile.language !== language)
       dispatch(recordsEdited([set("profiles", profile.id, { language })]));
-    await preferences.set("language", language);
+    await preferences.set("language", language).catch(console.warn);
   };

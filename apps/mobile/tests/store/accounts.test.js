@@ -38,8 +38,8 @@ test("a double tap on Create account makes one account", async () => {
 
 test("an account deleted with a write pending leaves nothing, and its email starts empty", async () => {
   phone.deal("me", "K 9");
-  const guestOnly = await phone.stored();
   await phone.run(signOut());
+  const guestOnly = await phone.stored();
   await create();
   phone.start();
   phone.finish("win");

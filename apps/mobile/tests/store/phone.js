@@ -1,20 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { openDatabaseAsync } from "expo-sqlite";
 import { localAds } from "@/services/ads";
 import { localBilling } from "@/services/billing";
 import { isVip, selectEntitlement } from "@/state/entitlement/selectors";
 import { watchRewardedAd } from "@/state/entitlement/thunks";
-import { makeStore } from "@/state/makeStore";
-import { continueAsGuest, resumeProfile } from "@/state/profile/thunks";
+import { openStore } from "@/state/openStore";
+import { continueAsGuest } from "@/state/profile/thunks";
 import { openDatabase } from "@/storage/openDatabase";
 import { preferences } from "@/storage/preferences";
 import { findEntitlement } from "@/storage/profiles";
-import { makeDisk } from "./disk";
+import { diskOf, killProcess, resetDatabases } from "../fakes/sqlite";
 import { playOn } from "./play";
-
-jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
-
-export { NewerRecordsError, setRecordsAside } from "@/storage/openDatabase";
 
 export const HOUR = 60 * 60 * 1000;
 export const DAY = 24 * HOUR;
@@ -39,29 +34,26 @@ export const byId = (records) =>
 export async function makePhone(bytes) {
   jest.clearAllTimers();
   await AsyncStorage.clear();
+  await resetDatabases();
   let ids = 0;
-  const files = { "records.db": await makeDisk(bytes) };
-  openDatabaseAsync.mockImplementation(async (name) => {
-    files[name] ??= await makeDisk();
-    return files[name].connect();
-  });
   const now = () => phone.time;
 
   const phone = {
-    disk: files["records.db"],
+    disk: diskOf("records.db", bytes),
     time: Date.UTC(2026, 0, 15, 12),
     offline: false,
     adBehaviour: null,
     billingBehaviour: null,
     /** Methods that replace the local billing service's own. */
     billing: {},
+    identity: { isSetUp: false },
     shared: [],
 
     async launch() {
       const database = await openDatabase();
       phone.database = database;
       phone.ads = localAds(async () => phone.adBehaviour);
-      phone.store = makeStore({
+      phone.store = await openStore({
         database,
         preferences,
         ads: phone.ads,
@@ -74,18 +66,18 @@ export async function makePhone(bytes) {
           }),
           ...phone.billing,
         }),
-        identity: { isSetUp: false },
+        identity: phone.identity,
         isOffline: async () => phone.offline,
         shareCsv: async (name, text) => void phone.shared.push({ name, text }),
         now,
         newId: () => `${bytes ? "later" : "id"}-${++ids}`,
       });
-      await phone.run(resumeProfile());
     },
     /** Kills the app with whatever it had not yet written, and launches it again. */
     async crash() {
       jest.clearAllTimers();
-      for (const file of Object.values(files)) file.close();
+      killProcess();
+      phone.disk.life = Infinity;
       await phone.launch();
     },
     async restart() {

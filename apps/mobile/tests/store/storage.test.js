@@ -4,13 +4,9 @@ import { splitHand } from "@/state/table/handThunks";
 import { OPEN_ROUND } from "@/state/table/roundView";
 import { shuffleAfterRound, startShoeAt } from "@/state/table/shoeThunks";
 import { MIGRATIONS } from "@/storage/migrations";
-import {
-  atTable,
-  makePhone,
-  NewerRecordsError,
-  pass,
-  setRecordsAside,
-} from "./phone";
+import { switchRecords } from "@/storage/recordsFiles";
+import { killProcess } from "../fakes/sqlite";
+import { atTable, makePhone, pass } from "./phone";
 
 const RETRY_MS = 2000;
 
@@ -102,7 +98,7 @@ describe("a database that can't be used is left untouched", () => {
       `PRAGMA user_version = ${MIGRATIONS.length + 1}`,
     );
     const phone = await makePhone(bytes);
-    await expect(phone.launch()).rejects.toBeInstanceOf(NewerRecordsError);
+    await expect(phone.launch()).rejects.toMatchObject({ kind: "newer" });
     expect(phone.disk.writes).toBe(0);
   });
 
@@ -137,7 +133,7 @@ describe("a database that can't be used is left untouched", () => {
 
   test("when it has come back empty", async () => {
     const phone = await atTable();
-    phone.disk.close();
+    killProcess();
     for (const { name } of phone.disk.rows(
       "SELECT name FROM sqlite_master WHERE type = 'table'",
     ))
@@ -150,7 +146,7 @@ describe("a database that can't be used is left untouched", () => {
   test("when it is set aside for a new one", async () => {
     const bytes = Buffer.alloc(4096, 7);
     const phone = await makePhone(bytes);
-    await setRecordsAside(phone.time);
+    await switchRecords("empty");
     await phone.launch();
     await phone.run(continueAsGuest());
     phone.start();

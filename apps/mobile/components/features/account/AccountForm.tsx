@@ -16,7 +16,7 @@ import { useSigningIn } from "./useSigningIn";
 export function AccountForm({ creating }: { creating: boolean }) {
   const { t } = useTranslation();
   const problemText = useProblemText();
-  const { run, busy, error } = useSigningIn();
+  const { run, busy, error, clearError } = useSigningIn();
   const [typed, setTyped] = useState({ email: "", password: "", confirm: "" });
   const [submitted, setSubmitted] = useState(false);
   const { fieldProps, focusFirstProblem } = useFieldFocus<keyof typeof typed>(
@@ -50,8 +50,10 @@ export function AccountForm({ creating }: { creating: boolean }) {
   const field = (name: keyof typeof typed) => ({
     testID: `field-${name}`,
     value: typed[name],
-    onChangeText: (text: string) =>
-      setTyped((before) => ({ ...before, [name]: text })),
+    onChangeText: (text: string) => {
+      clearError();
+      setTyped((before) => ({ ...before, [name]: text }));
+    },
     ...fieldProps(name, submit),
     autoCapitalize: "none" as const,
     autoCorrect: false,

@@ -6,15 +6,18 @@ import { Button } from "@/components/ui/Button";
 import { FormError } from "@/components/ui/Note";
 import { layout } from "@/components/ui/Panel";
 import { Txt } from "@/components/ui/Txt";
+import { useAppSelector } from "@/state/hooks";
 import { continueAsGuest, signInWithGoogle } from "@/state/profile/thunks";
 import { SPACE } from "@/theme/tokens";
-import { NotSavedNote } from "../common/Screen";
 import { Wordmark } from "../common/Wordmark";
+import { NotSavedNote } from "../trouble/SavingNotes";
+import { HomeScreenNote } from "./HomeScreenNote";
 import { useSigningIn } from "./useSigningIn";
 
 export function SignIn() {
   const { t } = useTranslation();
   const { run, busy, error } = useSigningIn();
+  const askingGoogle = useAppSelector((state) => state.status.busy.google);
   return (
     <Page>
       <NotSavedNote />
@@ -31,6 +34,7 @@ export function SignIn() {
           </Txt>
         </View>
         <View style={layout.stack}>
+          <HomeScreenNote />
           <FormError text={error} />
           <Button
             testID="signin-guest"
@@ -42,7 +46,8 @@ export function SignIn() {
           <Button
             testID="signin-google"
             label={t("signIn.google")}
-            disabled={busy}
+            busy={askingGoogle}
+            disabled={busy || askingGoogle}
             onPress={() => run(signInWithGoogle())}
           />
           <Button

@@ -20,5 +20,5 @@ export function useSigningIn() {
     );
   }
 
-  return { run, busy, error };
+  return { run, busy, error, clearError: () => showFailure(null) };
 }

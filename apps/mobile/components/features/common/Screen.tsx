@@ -1,28 +1,14 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Dock, Page } from "@/components/layout/Page";
+import { Page } from "@/components/layout/Page";
 import { TopBar } from "@/components/layout/TopBar";
-import { Note } from "@/components/ui/Note";
 import { layout } from "@/components/ui/Panel";
 import { Txt } from "@/components/ui/Txt";
-import { useAppSelector } from "@/state/hooks";
 import { SPACE } from "@/theme/tokens";
+import { NotSavedNote } from "../trouble/SavingNotes";
 import { goBack } from "./goBack";
 
-export function NotSavedNote() {
-  const { t } = useTranslation();
-  if (!useAppSelector((state) => state.status.savingFails)) return null;
-  return (
-    <Dock>
-      <Note
-        testID="not-saved"
-        tone="red"
-        text={`${t("storage.notSaved")} · ${t("storage.notSavedBody")}`}
-      />
-    </Dock>
-  );
-}
+export { NotSavedNote };
 
 /** A titled page with a way back. */
 export function Screen({

@@ -13,7 +13,9 @@ import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { selectProfile } from "@/state/profile/selectors";
 import { deleteAccount, signOut } from "@/state/profile/thunks";
 import { Screen } from "../common/Screen";
+import { useLeftToRight } from "../common/useLeftToRight";
 import { usePlanStatus } from "../paywall/usePlanStatus";
+import { OtherRecords } from "./OtherRecords";
 
 function DeleteSheet({
   email,
@@ -24,6 +26,14 @@ function DeleteSheet({
 }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { choose } = useLanguage();
+  const leftToRight = useLeftToRight();
+
+  function confirm() {
+    dispatch(deleteAccount());
+    choose("system");
+  }
+
   return (
     <Sheet
       title={t("settings.deleteTitle")}
@@ -34,13 +44,13 @@ function DeleteSheet({
             testID="confirm"
             look="danger"
             label={t("settings.delete")}
-            onPress={() => dispatch(deleteAccount())}
+            onPress={confirm}
           />
           <Button label={t("common.cancel")} onPress={onClose} />
         </>
       }
     >
-      <Txt>{t("settings.deleteBody", { email })}</Txt>
+      <Txt>{t("settings.deleteBody", { email: leftToRight(email) })}</Txt>
     </Sheet>
   );
 }
@@ -49,6 +59,7 @@ export function Settings() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { choice, code } = useLanguage();
+  const leftToRight = useLeftToRight();
   const plan = usePlanStatus();
   const profile = useAppSelector(selectProfile);
   const [deleting, setDeleting] = useState(false);
@@ -93,7 +104,9 @@ export function Settings() {
         <Label>{t("settings.account")}</Label>
         <Panel>
           <Txt variant="strong">{t(`settings.kind.${profile.kind}`)}</Txt>
-          {email ? <Txt testID="account-email">{email}</Txt> : null}
+          {email ? (
+            <Txt testID="account-email">{leftToRight(email)}</Txt>
+          ) : null}
           <Txt variant="small" ink="muted">
             {t("settings.signOutNote")}
           </Txt>
@@ -113,6 +126,7 @@ export function Settings() {
             />
           ) : null}
         </Panel>
+        <OtherRecords />
         <Label>{t("help.disclaimer")}</Label>
         <Txt variant="small" ink="muted">
           {t("notice")}

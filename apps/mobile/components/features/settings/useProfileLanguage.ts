@@ -4,15 +4,13 @@ import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { selectProfile } from "@/state/profile/selectors";
 import { saveLanguage } from "@/state/profile/thunks";
 
-/** A profile that has chosen a language brings it along when it signs in. */
+/** A profile brings its language along when it signs in, even if that is the system's. */
 export function useProfileLanguage() {
   const dispatch = useAppDispatch();
   const { choice, choose } = useLanguage();
-  const saved = useAppSelector(
-    (state) => selectProfile(state)?.language ?? "system",
-  );
+  const saved = useAppSelector((state) => selectProfile(state)?.language);
   useEffect(() => {
-    if (saved === "system" || saved === choice) return;
+    if (!saved || saved === choice) return;
     choose(saved);
     dispatch(saveLanguage(saved));
   }, [saved, choice, choose, dispatch]);
