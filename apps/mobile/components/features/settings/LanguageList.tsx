@@ -4,7 +4,6 @@ import { Scroller } from "@/components/layout/Page";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/Panel";
 import { Tile } from "@/components/ui/Tile";
-import { useStrayTapGuard } from "@/components/ui/tap/StrayTapGuard";
 import { useLanguage } from "@/i18n/LanguageProvider";
 import { LANGUAGE_CODES, LANGUAGES } from "@/i18n/languages";
 import { useAppDispatch } from "@/state/hooks";
@@ -18,7 +17,6 @@ export function LanguageList() {
   const dispatch = useAppDispatch();
   const { tones, muted } = useSkin();
   const { choice, choose } = useLanguage();
-  useStrayTapGuard();
   const options = [
     { code: "system", name: t("settings.system") },
     ...LANGUAGE_CODES.map((code) => ({ code, name: LANGUAGES[code].name })),
