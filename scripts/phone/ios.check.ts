@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
-import { join } from "node:path";
+import { readdirSync, readFileSync } from "node:fs";
+import { basename, join } from "node:path";
 import { test } from "node:test";
 import plist from "@expo/plist";
 import app from "../../apps/mobile/app.json";
@@ -31,6 +31,15 @@ test("iOS has our id, label and schemes, in portrait", () => {
     "UIInterfaceOrientationPortrait",
     "UIInterfaceOrientationPortraitUpsideDown",
   ]);
+});
+
+test("iOS lists every language of the app", () => {
+  assert.deepEqual(
+    [...info.CFBundleLocalizations].sort(),
+    readdirSync(join(ROOT, "apps/mobile/i18n/locales"))
+      .map((file) => basename(file, ".json"))
+      .sort(),
+  );
 });
 
 test("iOS launches through a scene", () => {

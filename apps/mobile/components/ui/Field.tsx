@@ -1,10 +1,12 @@
 import type { Ref } from "react";
+import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { typeStyle } from "@/theme/typography";
 import { themed, useSkin } from "@/theme/useSkin";
 import { Line, layout } from "./Panel";
 import { Txt } from "./Txt";
+import { useAnnouncement } from "./useAnnouncement";
 
 export function Field({
   label,
@@ -17,9 +19,11 @@ export function Field({
   inline?: boolean;
   ref?: Ref<TextInput>;
 }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const skin = useSkin();
   const Frame = inline ? Line : View;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Frame style={styles.field}>
@@ -34,6 +38,10 @@ export function Field({
           aria-label={label}
           aria-invalid={!!error}
           placeholderTextColor={skin.muted}
+          // iOS's number pads have no Return key, and get a button with this label.
+          inputAccessoryViewButtonLabel={t(
+            rest.returnKeyType === "next" ? "common.next" : "common.done",
+          )}
           {...rest}
           style={[
             styles.input,

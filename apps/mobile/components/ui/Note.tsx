@@ -4,6 +4,7 @@ import { useSkin } from "@/theme/useSkin";
 import { Icon } from "./Icon";
 import { Line, layout, useTints } from "./Panel";
 import { Txt } from "./Txt";
+import { useAnnouncement } from "./useAnnouncement";
 
 export function Note({
   text,
@@ -15,6 +16,7 @@ export function Note({
   testID?: string;
 }) {
   const { tones } = useSkin();
+  useAnnouncement(text);
   return (
     <Line role="alert" style={[styles.note, useTints()[tone]]}>
       <Icon

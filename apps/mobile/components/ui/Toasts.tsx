@@ -5,6 +5,7 @@ import { PAGE_WIDTH, RADIUS, SPACE, TARGET } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
 import { useTints } from "./Panel";
 import { Txt } from "./Txt";
+import { useAnnouncement } from "./useAnnouncement";
 
 const SHOWN_MS = 3000;
 const INSTANT = { type: "timing", duration: 0 } as const;
@@ -20,12 +21,9 @@ function Bubble({
   text: string | undefined;
   tone: "red" | "neutral";
 }) {
+  useAnnouncement(text);
   return (
-    <View
-      role="alert"
-      aria-live="assertive"
-      style={[useStyles().bubble, useTints()[tone]]}
-    >
+    <View role="alert" style={[useStyles().bubble, useTints()[tone]]}>
       <Txt testID="toast" variant="smallStrong" ink={tone} centered>
         {text}
       </Txt>

@@ -1,6 +1,7 @@
-import { Text, type TextProps } from "react-native";
+import { useTranslation } from "react-i18next";
+import { PixelRatio, StyleSheet, Text, type TextProps } from "react-native";
 import type { ToneName } from "@/theme/tokens";
-import { typeStyle } from "@/theme/typography";
+import { roomForAccents, typeStyle } from "@/theme/typography";
 import { styleEach, themed } from "@/theme/useSkin";
 
 const FACES = {
@@ -40,25 +41,34 @@ export function Txt({
   const figures = useFigures();
   const inks = useInks();
   const aligns = useAligns();
-  return (
-    <Text
-      {...rest}
-      style={[
-        (figure ? figures : words)[variant],
-        inks[ink],
-        centered ? aligns.center : aligns.start,
-        nested && aligns.nested,
-        style,
-      ]}
-    />
-  );
+  const styles = [
+    (figure ? figures : words)[variant],
+    inks[ink],
+    centered ? aligns.center : aligns.start,
+    nested && aligns.nested,
+    style,
+  ];
+  if (process.env.EXPO_OS !== "web" && !figure && !nested)
+    styles.push(
+      roomForAccents(StyleSheet.flatten(styles), PixelRatio.getFontScale()),
+    );
+  return <Text {...rest} style={styles} />;
 }
 
 /** A small heading in tracked capitals. */
-export function Label({ ink = "muted", ...rest }: TextProps & { ink?: Ink }) {
+export function Label({
+  ink = "muted",
+  children,
+  ...rest
+}: TextProps & { ink?: Ink }) {
   const { capitals } = useAligns();
+  // iOS makes capitals without regard to the language.
+  const dotted =
+    useTranslation().i18n.language === "tr" && typeof children === "string";
   return (
-    <Txt variant="fine" ink={ink} {...rest} style={[capitals, rest.style]} />
+    <Txt variant="fine" ink={ink} {...rest} style={[capitals, rest.style]}>
+      {dotted ? children.toLocaleUpperCase("tr") : children}
+    </Txt>
   );
 }
 

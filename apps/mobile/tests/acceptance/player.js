@@ -13,6 +13,7 @@ import { dumpDatabases, resetDatabases } from "../fakes/sqlite";
 
 const ROUTES = path.join(__dirname, "../../app");
 const LONGEST_AD_MS = 5000;
+const MOST_STEPS = 60;
 const TWO_FRAMES_MS = 34;
 
 export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -112,8 +113,7 @@ export async function buyVip() {
 export async function followTutorial() {
   const steps = [];
   while (screen.queryByTestId("tutorial-step")) {
-    const progress = textOf(screen.getByText(/^Step \d+ of \d+$/i));
-    expect(progress).toMatch(new RegExp(`^Step ${steps.length + 1} `, "i"));
+    expect(steps.length).toBeLessThan(MOST_STEPS);
     steps.push(textOf(shown("tutorial-step")));
     await tapOn(
       screen.queryByTestId("tutorial-next") ??

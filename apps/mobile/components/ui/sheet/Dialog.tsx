@@ -10,14 +10,14 @@ export function Dialog({
   onDismiss,
   children,
 }: DialogProps) {
-  useDialog(onDismiss, inFront);
+  const dismiss = useDialog(onDismiss, inFront);
   return (
     <View
       testID={testID}
       role="dialog"
       aria-modal
       aria-label={label}
-      onAccessibilityEscape={onDismiss}
+      onAccessibilityEscape={dismiss}
       style={StyleSheet.absoluteFill}
     >
       {children}

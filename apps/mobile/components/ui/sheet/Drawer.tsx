@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import {
   Gesture,
   GestureDetector,
@@ -33,7 +33,7 @@ export function Drawer({ grip, onDraggedAway, style, children }: DrawerProps) {
   return (
     <Animated.View entering={ENTERING} style={[style, following]}>
       {/* At the app's root, this would stand between Android and every card key. */}
-      <GestureHandlerRootView style={{ flex: 0 }}>
+      <GestureHandlerRootView style={styles.grip}>
         <GestureDetector gesture={drag}>
           <View collapsable={false}>{grip}</View>
         </GestureDetector>
@@ -42,3 +42,5 @@ export function Drawer({ grip, onDraggedAway, style, children }: DrawerProps) {
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({ grip: { flex: 0 } });
