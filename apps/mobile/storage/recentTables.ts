@@ -4,7 +4,7 @@ import type { Select } from "./sql";
 import { decoded } from "./tables";
 
 /** What tells one table from another. */
-export const TABLE_KEYS = [...RULE_KEYS, "decks"] as const;
+export const TABLE_KEYS = ["decks", ...RULE_KEYS] as const;
 export type TableSetup = Pick<RuleSet, (typeof TABLE_KEYS)[number]>;
 
 type LastVisit = {

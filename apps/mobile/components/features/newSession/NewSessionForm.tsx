@@ -90,7 +90,9 @@ export function NewSessionForm() {
         {latest?.status === "active" && (
           <Note
             testID="ends-active"
-            text={t("newSession.endsActive", { name: latest.name })}
+            text={t("newSession.endsActive", {
+              name: ownDirection(latest.name),
+            })}
           />
         )}
         <Field

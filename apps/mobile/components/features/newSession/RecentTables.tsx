@@ -31,7 +31,7 @@ export function RecentTables() {
     differing
       .map((key) =>
         key === "decks"
-          ? `${t("newSession.decks")}: ${rules.decks}`
+          ? t("newSession.deckCount", { decks: rules.decks })
           : `${t(`rules.name.${key}`)}: ${valueLabel(t, key, rules)}`,
       )
       .join(" · ");

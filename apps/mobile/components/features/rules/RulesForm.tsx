@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { Scroller } from "@/components/layout/Page";
 import { Tag } from "@/components/ui/Tag";
 import { Txt } from "@/components/ui/Txt";
-import { useStrayTapGuard } from "@/components/ui/tap/StrayTapGuard";
 import { goBack } from "../common/goBack";
 import { Screen } from "../common/Screen";
 import { ConfirmBar } from "./ConfirmBar";
@@ -13,7 +12,6 @@ import { RuleChoice, type RulesProps } from "./RuleChoice";
 export function RulesForm(props: RulesProps) {
   const { t } = useTranslation();
   const count = unconfirmedIn(props.rules).length;
-  useStrayTapGuard();
   return (
     <Screen
       title={t("rules.title")}
