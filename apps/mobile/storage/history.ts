@@ -1,6 +1,7 @@
-import type { Money } from "@blackjack/rules";
-import type { Session } from "./schema";
+import { type Review, type ReviewedRound, reviewOf } from "@blackjack/rules";
+import type { Records, RuleSet, Session } from "./schema";
 import { type Select, selectRecords } from "./sql";
+import { readSessionHead, readShoes, shoesNeeded } from "./workingSet";
 
 /** Records numbered below `before`, newest first. */
 export type PageQuery = { before: number; limit: number };
@@ -35,20 +36,46 @@ export async function readSession(
   return session;
 }
 
-/** The confirmed balance at the start and after each confirmed round. */
-export async function readBalances(
+export type SessionSummary = {
+  session: Session;
+  rules: RuleSet;
+  review: Review;
+};
+
+/** `resultNameOf` in SQL, so that a session's cards needn't be read to count its rounds. */
+const RESULT_NAME = `iif(result = 'push' AND
+  (SELECT min("row" <> 'me') FROM cards WHERE roundId = rounds.id AND NOT deleted), 'satOut', result)`;
+
+export async function readSummary(
   select: Select,
   session: Session,
-): Promise<Money[]> {
-  const payouts = await select<{ payout: Money }>(
-    "SELECT payout FROM rounds WHERE sessionId = ? AND payout IS NOT NULL ORDER BY number",
-    session.id,
+): Promise<SessionSummary> {
+  const [[rules], rounds] = await Promise.all([
+    selectRecords(select, "ruleSets", "WHERE id = ?", session.ruleSetId),
+    select<ReviewedRound>(
+      `SELECT shoes."index" AS shoe, ${RESULT_NAME} AS result, payout, createdAt
+       FROM rounds JOIN shoes ON shoes.id = shoeId
+       WHERE rounds.sessionId = ? AND rounds.result IS NOT NULL ORDER BY number`,
+      session.id,
+    ),
+  ]);
+  if (!rules) throw new Error("A session has lost its rules");
+  return { session, rules, review: reviewOf(session.startBalance, rounds) };
+}
+
+/** What memory must hold of the session before this one, should that become the latest. */
+export async function readSessionBefore(
+  select: Select,
+  { profileId, number }: Session,
+): Promise<Partial<Records>> {
+  const [before] = await select<{ id: string; lastShoe: number }>(
+    `SELECT id, (SELECT max("index") FROM shoes WHERE sessionId = sessions.id) AS lastShoe
+     FROM sessions WHERE profileId = ? AND number < ? ORDER BY number DESC LIMIT 1`,
+    profileId,
+    number,
   );
-  let balance = session.startBalance;
-  const balances = [balance];
-  for (const { payout } of payouts) {
-    balance += payout;
-    balances.push(balance);
-  }
-  return balances;
+  if (!before) return {};
+  const head = await readSessionHead(select, before.id);
+  const needed = shoesNeeded(before.lastShoe, head.undoActions);
+  return { ...head, ...(await readShoes(select, before.id, needed)) };
 }

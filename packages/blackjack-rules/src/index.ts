@@ -1,4 +1,5 @@
 export { PIPS, type Pips, pipsLabel, pipsOf, RANKS, type Rank } from "./ranks";
+export * from "./records";
 export * from "./round";
 export * from "./shoe";
 export * from "./strategy";

@@ -1,6 +1,12 @@
 import { FULL_CREDITS } from "@blackjack/rules";
+import { TimedOut, within } from "@/lib/within";
 import type { AdOutcome } from "@/services/ads";
-import type { BillingService, Plan, Subscription } from "@/services/billing";
+import {
+  type BillingService,
+  expiryAfter,
+  type Plan,
+  type Subscription,
+} from "@/services/billing";
 import type { Entitlement, PlanId } from "@/storage/schema";
 import type { State, Thunk } from "../makeStore";
 import { oneAtATime } from "../oneAtATime";
@@ -34,24 +40,31 @@ const askBilling = (call: (billing: BillingService) => Promise<Subscription>) =>
     async (dispatch, getState, { billingFor, isOffline, now }) => {
       const plan = selectEntitlement(getState());
       if (await isOffline()) return "offline";
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      const answer = await Promise.race([
-        call(billingFor(plan.profileId)).catch(() => "failed" as const),
-        new Promise<"timedOut">((resolve) => {
-          timer = setTimeout(resolve, BILLING_TIMEOUT_MS, "timedOut");
-        }),
-      ]);
-      clearTimeout(timer);
+      const answer = await within(
+        BILLING_TIMEOUT_MS,
+        call(billingFor(plan.profileId)),
+      ).catch((error) =>
+        error instanceof TimedOut ? ("timedOut" as const) : ("failed" as const),
+      );
       if (typeof answer === "string") return answer;
       dispatch(changePlan(plan, answer));
       return isVip({ ...plan, ...answer }, now()) ? "active" : "inactive";
     },
   );
 
-export const loadPlans =
-  (): Thunk<Promise<Plan[]>> =>
-  async (_dispatch, getState, { billingFor }) =>
-    billingFor(selectEntitlement(getState()).profileId).getPlans();
+/** A plan, with the time that it would run to. */
+export type Offer = Plan & { until: number };
+
+export const loadOffers =
+  (expiresAt: number | null): Thunk<Promise<Offer[]>> =>
+  async (_dispatch, getState, { billingFor, now }) => {
+    const { profileId } = selectEntitlement(getState());
+    const plans = await billingFor(profileId).getPlans();
+    return plans.map((plan) => ({
+      ...plan,
+      until: expiryAfter(plan.months, expiresAt, now()),
+    }));
+  };
 
 export const buyPlan = (plan: PlanId) =>
   askBilling((billing) => billing.purchase(plan));

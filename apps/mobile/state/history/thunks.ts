@@ -1,8 +1,8 @@
 import {
   type PageQuery,
-  readBalances,
   readSession,
   readSessions,
+  readSummary,
 } from "@/storage/history";
 import { readRoundLines } from "@/storage/roundLines";
 import type { Select } from "@/storage/sql";
@@ -25,9 +25,7 @@ export const loadSessions = (page: PageQuery) =>
 export const loadSessionSummary = (sessionId: string) =>
   reading(async (select, profileId) => {
     const session = await readSession(select, profileId, sessionId);
-    return session
-      ? { session, balances: await readBalances(select, session) }
-      : null;
+    return session ? readSummary(select, session) : null;
   });
 
 export const loadRoundLines = (

@@ -15,15 +15,15 @@ const FAILURES = {
 export function RewardedAdButton({
   testID,
   showFailure,
+  disabled,
 }: {
   testID: string;
   showFailure: ShowFailure;
+  disabled?: boolean;
 }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const busy = useAppSelector(
-    (state) => state.status.busy.ad || state.status.busy.billing,
-  );
+  const busy = useAppSelector((state) => state.status.busy.ad);
 
   async function watch() {
     showFailure(null);
@@ -36,7 +36,7 @@ export function RewardedAdButton({
       testID={testID}
       icon="play-circle"
       label={t("blocked.watchAd")}
-      disabled={busy}
+      disabled={busy || disabled}
       onPress={watch}
     />
   );

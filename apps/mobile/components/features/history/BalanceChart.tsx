@@ -10,7 +10,7 @@ import { SPACE } from "@/theme/tokens";
 import { useSkin } from "@/theme/useSkin";
 
 const WIDTH = 300;
-const HEIGHT = 96;
+const HEIGHT = 72;
 const MARGIN = 7;
 
 /** The confirmed balance after each round. The dashed line is the starting balance. */

@@ -1,63 +1,46 @@
+import { runsOf, totalsOf } from "@blackjack/rules";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { Line, layout, usePanelStyles } from "@/components/ui/Panel";
-import { Tag } from "@/components/ui/Tag";
+import { layout } from "@/components/ui/Panel";
 import { IconTile } from "@/components/ui/Tile";
 import { Txt } from "@/components/ui/Txt";
-import { Touch } from "@/components/ui/tap/Touch";
 import { useFormats } from "@/i18n/LanguageProvider";
-import { loadSessions } from "@/state/history/thunks";
+import { useSessionsInfiniteQuery } from "@/state/history/queries";
 import { useAppSelector } from "@/state/hooks";
 import { selectLatestSession } from "@/state/session/selectors";
 import type { Session } from "@/storage/schema";
-import { SPACE } from "@/theme/tokens";
 import { Screen } from "../common/Screen";
-import { toneOfChange } from "../common/tones";
-import { ExportButton } from "./ExportButton";
-import { PagedList } from "./PagedList";
+import { useTimeZone } from "../common/useTimeZone";
+import { ExportDock } from "./ExportDock";
+import { RecordList } from "./RecordList";
+import { SessionRow } from "./SessionRow";
 
-function SessionRow({ session }: { session: Session }) {
+const drawSession = (session: Session) => (
+  <SessionRow testID="history-session" session={session} />
+);
+
+function SessionsByMonth() {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { panel } = usePanelStyles();
-  const { id, name, net, createdAt, roundCount, unresolvedCount } = session;
+  const query = useSessionsInfiniteQuery();
+  const months = runsOf(query.data?.pages.flat() ?? [], ({ createdAt }) =>
+    formats.month(createdAt),
+  ).map(({ key, records }) => ({
+    title: key,
+    totals: totalsOf(records),
+    records,
+  }));
   return (
-    <Touch
-      testID="history-session"
-      onPress={() => router.navigate({ pathname: "/session", params: { id } })}
-      style={[panel, styles.row]}
-    >
-      <Line>
-        <Txt variant="strong" numberOfLines={2} style={layout.fill}>
-          {name}
-        </Txt>
-        {session.status === "active" && (
-          <Tag
-            testID="history-active"
-            tone="purple"
-            label={t("history.active")}
-          />
-        )}
-      </Line>
-      <Line>
-        <Txt
-          variant="small"
-          ink="muted"
-          style={layout.fill}
-        >{`${formats.dateTime(createdAt)}\n${t("common.rounds", { count: roundCount })}`}</Txt>
-        <View style={styles.totals}>
-          <Txt variant="heading" ink={toneOfChange(net)} figure>
-            {`${formats.change(net)} `}
-          </Txt>
-          <Tag
-            tone={unresolvedCount > 0 ? "gold" : "neutral"}
-            label={t("common.unresolved", { count: unresolvedCount })}
-          />
-        </View>
-      </Line>
-    </Touch>
+    <RecordList
+      query={query}
+      // The last month may go on in the next page, and its net would be wrong.
+      groups={query.hasNextPage ? months.slice(0, -1) : months}
+      groupTestID="history-month"
+      draw={drawSession}
+      empty={t("history.empty")}
+    />
   );
 }
 
@@ -82,17 +65,14 @@ function NoSessions() {
 
 export function History() {
   const { t } = useTranslation();
+  const timeZone = useTimeZone();
   const any = useAppSelector((state) => !!selectLatestSession(state));
   return (
     <Screen title={t("history.title")}>
       {any ? (
         <>
-          <PagedList
-            load={loadSessions}
-            draw={(session) => <SessionRow session={session} />}
-            empty={t("history.empty")}
-          />
-          <ExportButton />
+          <SessionsByMonth key={timeZone} />
+          <ExportDock />
         </>
       ) : (
         <NoSessions />
@@ -100,8 +80,3 @@ export function History() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { gap: 0, paddingVertical: SPACE.s },
-  totals: { alignItems: "flex-end", gap: 2 },
-});

@@ -4,32 +4,69 @@ import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { Line, layout, Panel } from "@/components/ui/Panel";
-import { Tag } from "@/components/ui/Tag";
+import { Line, layout } from "@/components/ui/Panel";
 import { Txt } from "@/components/ui/Txt";
 import { Touch } from "@/components/ui/tap/Touch";
 import { useFormats } from "@/i18n/LanguageProvider";
 import type { RoundLine } from "@/storage/roundLines";
 import { SPACE, TARGET } from "@/theme/tokens";
 import { CardFaces } from "../common/CardFaces";
-import { RESULT_TONES } from "../common/tones";
 import { useResultWords } from "../common/useResultWords";
+import { Net } from "./Net";
 
-function RowCards({ name, hands }: { name: string; hands: string[][] }) {
+function openRound(id: string, params = {}) {
+  router.navigate({ pathname: "/round", params: { id, ...params } });
+}
+
+/** My hands against the dealer's. */
+function Matchup({ round: { hands, dealer } }: { round: RoundLine }) {
+  const { t } = useTranslation();
+  const played = hands.filter((hand) => hand.length > 0);
   return (
-    <Line style={styles.hands}>
-      <Txt variant="small">{name}</Txt>
-      {hands.map((hand, place) => (
+    <Line style={[layout.fill, styles.cards]}>
+      {played.map((hand, place) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: a hand has only its place
         <Fragment key={place}>
-          {place > 0 && <Txt variant="small">/</Txt>}
-          {hand.length > 0 ? (
-            <CardFaces ranks={hand} />
-          ) : (
-            <Txt variant="small">–</Txt>
+          {place > 0 && (
+            <Txt variant="fine" ink="muted">
+              /
+            </Txt>
           )}
+          <CardFaces ranks={hand} />
         </Fragment>
       ))}
+      {dealer.length > 0 && (
+        <Line style={styles.dealer}>
+          <Txt variant="fine" ink="muted">
+            {t("history.versus")}
+          </Txt>
+          <CardFaces ranks={dealer} />
+        </Line>
+      )}
+    </Line>
+  );
+}
+
+function ResolveLine({ round: { id, stake, claimed } }: { round: RoundLine }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const words = useResultWords();
+  return (
+    <Line style={styles.resolve}>
+      <Txt variant="small" ink="muted" style={layout.fill}>
+        {[
+          `${t("common.stake")} ${formats.money(stake)}`,
+          claimed && words.claim(claimed),
+        ]
+          .filter(Boolean)
+          .join(" · ")}
+      </Txt>
+      <Button
+        testID="resolve-round"
+        label={t("history.resolve")}
+        onPress={() => openRound(id, { resolve: "1" })}
+        style={styles.button}
+      />
     </Line>
   );
 }
@@ -38,53 +75,52 @@ export function RoundRow({ round }: { round: RoundLine }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const words = useResultWords();
-  const { id, number, result, payout, claimed } = round;
-  const open = (params = {}) =>
-    router.navigate({ pathname: "/round", params: { id, ...params } });
-  const facts = [
-    t("common.shoe", { number: round.shoe }),
-    `${t("common.stake")} ${formats.money(round.stake)}`,
-    claimed && words.claim(claimed),
+  const { id, number, payout, hands, dealer } = round;
+  const result = resultNameOf(round.result, round);
+  const time = formats.time(round.createdAt);
+  const spoken = [
+    t("common.round", { number }),
+    time,
+    `${t("row.me")} ${hands.map((hand) => hand.join(", ")).join(" / ")}`,
+    `${t("row.dealer")} ${dealer.join(", ")}`,
+    words.headline(result, payout),
   ];
   return (
-    <Panel style={styles.panel}>
-      <Touch testID="history-round" onPress={() => open()} style={styles.row}>
-        <Line>
-          <Txt variant="strong" style={layout.fill}>
-            {`${t("common.round", { number })} `}
+    <>
+      <Touch
+        testID="history-round"
+        aria-label={spoken.join(". ")}
+        onPress={() => openRound(id)}
+        style={[layout.line, styles.row]}
+      >
+        <View style={styles.place}>
+          <Txt variant="smallStrong">{t("common.round", { number })}</Txt>
+          <Txt variant="fine" ink="muted">
+            {time}
           </Txt>
-          <Tag
-            tone={RESULT_TONES[result]}
-            label={words.headline(resultNameOf(result, round), payout)}
-          />
-        </Line>
-        <Line style={styles.cards}>
-          <RowCards name={t("row.dealer")} hands={[round.dealer]} />
-          <RowCards name={t("row.me")} hands={round.hands} />
-        </Line>
-        <Txt variant="fine" ink="muted">
-          {facts.filter(Boolean).join(" · ")}
-        </Txt>
-      </Touch>
-      {result === "unresolved" && (
-        <View style={styles.resolve}>
-          <Button
-            testID="resolve-round"
-            label={t("history.resolve")}
-            onPress={() => open({ resolve: "1" })}
-            style={styles.button}
-          />
         </View>
-      )}
-    </Panel>
+        <Matchup round={round} />
+        <View style={styles.result}>
+          <Txt
+            variant={payout === null ? "smallStrong" : "fine"}
+            ink={payout === null ? "gold" : "muted"}
+          >
+            {t(`result.${result}`)}
+          </Txt>
+          {payout !== null && <Net amount={payout} variant="smallStrong" />}
+        </View>
+      </Touch>
+      {payout === null && <ResolveLine round={round} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { padding: 0, gap: 0 },
-  row: { paddingHorizontal: 12, paddingVertical: SPACE.s, gap: SPACE.xs },
-  cards: { flexWrap: "wrap", columnGap: SPACE.m, rowGap: SPACE.xs },
-  hands: { flexShrink: 1, flexWrap: "wrap", gap: SPACE.xs },
-  resolve: { paddingHorizontal: 12, paddingBottom: 12 },
-  button: { minHeight: TARGET },
+  row: { minHeight: TARGET, paddingHorizontal: 12, paddingVertical: SPACE.xs },
+  place: { minWidth: 66 },
+  cards: { flexWrap: "wrap", gap: SPACE.xs },
+  dealer: { flexShrink: 1, gap: SPACE.xs },
+  result: { alignItems: "flex-end", maxWidth: "40%" },
+  resolve: { paddingHorizontal: 12, paddingBottom: SPACE.s },
+  button: { minHeight: TARGET, flexShrink: 1 },
 });

@@ -1,92 +1,114 @@
-import type { Money } from "@blackjack/rules";
-import { useCallback, useState } from "react";
+import { runsOf } from "@blackjack/rules";
+import { router } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Line, layout, Panel } from "@/components/ui/Panel";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { Segments } from "@/components/ui/Segments";
-import { Label, Txt } from "@/components/ui/Txt";
-import { useFormats } from "@/i18n/LanguageProvider";
-import { loadRoundLines, loadSessionSummary } from "@/state/history/thunks";
-import { balanceOf } from "@/state/session/selectors";
-import type { PageQuery } from "@/storage/history";
-import type { Session } from "@/storage/schema";
-import { Pending } from "../common/Pending";
+import {
+  useRoundsInfiniteQuery,
+  useSessionSummaryQuery,
+} from "@/state/history/queries";
+import { useAppDispatch, useAppSelector } from "@/state/hooks";
+import { reopenSession } from "@/state/session/editThunks";
+import { selectLatestSession } from "@/state/session/selectors";
+import type { RoundLine } from "@/storage/roundLines";
+import { SPACE } from "@/theme/tokens";
+import { QueryStatus } from "../common/QueryStatus";
 import { Screen } from "../common/Screen";
-import { toneOfChange } from "../common/tones";
-import { useLoaded } from "../common/useLoaded";
-import { BalanceChart } from "./BalanceChart";
-import { ExportButton } from "./ExportButton";
-import { PagedList } from "./PagedList";
+import { useRefetchOnFocus } from "../common/useRefetchOnFocus";
+import { useTimeZone } from "../common/useTimeZone";
+import { EditSessionSheet } from "./EditSessionSheet";
+import { ExportDock } from "./ExportDock";
+import { RecordList } from "./RecordList";
 import { RoundRow } from "./RoundRow";
+import { SessionReview } from "./SessionReview";
 
-function Summary({
-  session,
-  balances,
-}: {
-  session: Session;
-  balances: Money[];
-}) {
+const drawRound = (round: RoundLine) => <RoundRow round={round} />;
+
+function ReopenButton({ id }: { id: string }) {
   const { t } = useTranslation();
-  const formats = useFormats();
+  const dispatch = useAppDispatch();
+  const latest = useAppSelector(selectLatestSession);
+  if (latest?.id !== id || latest.status === "active") return null;
   return (
-    <Panel>
-      <Line style={styles.figures}>
-        <View>
-          <Label>{t("common.balance")}</Label>
-          <Txt testID="session-balance" variant="title" figure>
-            {formats.money(balanceOf(session))}
-          </Txt>
-        </View>
-        <View>
-          <Label>{t("history.net")}</Label>
-          <Txt variant="title" ink={toneOfChange(session.net)} figure>
-            {formats.change(session.net)}
-          </Txt>
-        </View>
-      </Line>
-      <Txt testID="session-counts" variant="small" ink="muted">
-        {[
-          t("common.unresolved", { count: session.unresolvedCount }),
-          t("common.rounds", { count: session.roundCount }),
-          formats.date(session.createdAt),
-        ].join(" · ")}
-      </Txt>
-      {balances.length > 1 && <BalanceChart balances={balances} />}
-    </Panel>
+    <Button
+      testID="reopen-session"
+      icon="rotate-ccw"
+      label={t("history.reopen")}
+      onPress={() => {
+        dispatch(reopenSession(id));
+        router.replace("/table");
+      }}
+      style={styles.reopen}
+    />
   );
 }
 
 export function SessionDetail({ id }: { id: string }) {
   const { t } = useTranslation();
+  const timeZone = useTimeZone();
   const [filtered, setFiltered] = useState(false);
-  const summary = useLoaded(useCallback(() => loadSessionSummary(id), [id]));
-  const canFilter = (summary.value?.session.unresolvedCount ?? 0) > 0;
-  const onlyUnresolved = filtered && canFilter;
-  const load = useCallback(
-    (page: PageQuery) => loadRoundLines(id, page, onlyUnresolved),
-    [id, onlyUnresolved],
-  );
+  const [editing, setEditing] = useState(false);
+  const query = useSessionSummaryQuery(id);
+  const summary = query.currentData;
+  const canFilter = (summary?.session.unresolvedCount ?? 0) > 0;
+  const rounds = useRoundsInfiniteQuery({
+    sessionId: id,
+    onlyUnresolved: filtered && canFilter,
+  });
+  useRefetchOnFocus(query);
 
-  if (!summary.value)
+  if (!summary || query.isError)
     return (
       <Screen title={t("history.title")}>
-        <Pending loaded={summary} />
+        <QueryStatus query={query} />
       </Screen>
     );
 
+  const { session, review } = summary;
+  const shoes = runsOf(rounds.data?.pages.flat() ?? [], ({ shoe }) => shoe).map(
+    ({ key, records }) => ({
+      title: t("common.shoe", { number: key }),
+      totals: review.shoes[key],
+      records,
+    }),
+  );
   const filters = [
     { value: false, label: t("history.allRounds"), testID: "rounds-all" },
     { value: true, label: t("result.unresolved"), testID: "rounds-unresolved" },
   ];
   return (
-    <Screen title={summary.value.session.name}>
-      <PagedList
-        load={load}
-        draw={(round) => <RoundRow round={round} />}
+    <Screen
+      title={session.name}
+      trailing={
+        <IconButton
+          testID="edit-session"
+          icon="edit-2"
+          label={t("history.edit")}
+          onPress={() => setEditing(true)}
+        />
+      }
+      sheet={
+        editing && (
+          <EditSessionSheet
+            session={session}
+            onClose={() => setEditing(false)}
+          />
+        )
+      }
+    >
+      <RecordList
+        key={timeZone}
+        query={rounds}
+        groups={shoes}
+        groupTestID="history-shoe"
+        draw={drawRound}
         empty={t("history.noRounds")}
         header={
-          <View style={layout.stack}>
-            <Summary {...summary.value} />
+          <View style={styles.header}>
+            <SessionReview {...summary} />
             {canFilter && (
               <Segments
                 label={t("history.allRounds")}
@@ -98,11 +120,14 @@ export function SessionDetail({ id }: { id: string }) {
           </View>
         }
       />
-      <ExportButton session={summary.value.session} />
+      <ExportDock session={session}>
+        <ReopenButton id={id} />
+      </ExportDock>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  figures: { justifyContent: "space-between", flexWrap: "wrap" },
+  header: { paddingTop: SPACE.xs, gap: SPACE.s },
+  reopen: { flexGrow: 1 },
 });

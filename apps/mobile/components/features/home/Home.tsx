@@ -11,13 +11,18 @@ import { Touch } from "@/components/ui/tap/Touch";
 import { selectEntitlement } from "@/state/entitlement/selectors";
 import { useVip } from "@/state/entitlement/useVip";
 import { useAppSelector } from "@/state/hooks";
-import { selectActiveSession } from "@/state/session/selectors";
+import {
+  selectActiveSession,
+  selectLatestSession,
+} from "@/state/session/selectors";
 import { SPACE, TARGET } from "@/theme/tokens";
 import { useCrowded } from "@/theme/useTextScale";
+import { HomeScreenNote } from "../account/HomeScreenNote";
 import { Banner } from "../ads/Banner";
 import { useHomeAds } from "../ads/useHomeAds";
-import { NotSavedNote } from "../common/Screen";
 import { Wordmark } from "../common/Wordmark";
+import { NotSavedNote } from "../trouble/SavingNotes";
+import { EarlierSessions } from "./EarlierSessions";
 import { SessionCard } from "./SessionCard";
 
 const PLACES = [
@@ -46,6 +51,9 @@ export function Home() {
   const { t } = useTranslation();
   const { panel } = usePanelStyles();
   const active = useAppSelector((state) => !!selectActiveSession(state));
+  const latest = useAppSelector(
+    (state) => selectLatestSession(state)?.number ?? 0,
+  );
   const crowded = useCrowded();
   useHomeAds();
   return (
@@ -82,6 +90,7 @@ export function Home() {
           </View>
           <CreditsBadge />
         </Line>
+        {latest === 0 && <HomeScreenNote />}
         <SessionCard />
         <View style={styles.places}>
           {PLACES.map(({ name, icon, tone }) => (
@@ -98,6 +107,7 @@ export function Home() {
             </Touch>
           ))}
         </View>
+        {latest > 1 && <EarlierSessions before={latest} />}
       </Scroller>
     </Page>
   );

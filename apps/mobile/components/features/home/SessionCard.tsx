@@ -1,18 +1,23 @@
 import { shoeSize } from "@blackjack/rules";
 import { LinearGradient } from "expo-linear-gradient";
-import { useIsFocused } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Line } from "@/components/ui/Panel";
 import { Label, Txt } from "@/components/ui/Txt";
+import { Touch } from "@/components/ui/tap/Touch";
 import { useFormats } from "@/i18n/LanguageProvider";
 import { useAppSelector } from "@/state/hooks";
 import { balanceOf, selectLatestSession } from "@/state/session/selectors";
 import type { Session } from "@/storage/schema";
 import { RADIUS, SPACE } from "@/theme/tokens";
 import { themed, useSkin } from "@/theme/useSkin";
+import { openSession } from "../history/SessionRow";
 import { useRound } from "../table/roundContext";
+
+/** In characters. A longer amount is set smaller, to stay on one line. */
+const LONGEST_HERO = 9;
 
 function Felt({ children }: { children: ReactNode }) {
   const { felt, feltGlow } = useSkin();
@@ -48,99 +53,115 @@ function ShoeProgress() {
   );
 }
 
-function ActiveSession({ session }: { session: Session }) {
+function Figure({
+  label,
+  text,
+  main,
+  testID,
+}: {
+  label: string;
+  text: string;
+  main?: boolean;
+  testID?: string;
+}) {
+  const styles = useStyles();
+  return (
+    <View style={!main && styles.second}>
+      <Label ink="feltMuted">{label}</Label>
+      <Txt
+        testID={testID}
+        variant={main && text.length <= LONGEST_HERO ? "hero" : "heading"}
+        ink="feltText"
+        figure
+      >
+        {text}
+      </Txt>
+    </View>
+  );
+}
+
+function LatestSession({ session }: { session: Session }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useStyles();
   // Home stays mounted under the Table, where it must not redraw for each card.
   const focused = useIsFocused();
+  const active = session.status === "active";
   const balance = formats.money(balanceOf(session));
   return (
-    <>
-      <Txt variant="strong" ink="feltText" numberOfLines={2}>
-        {session.name}
-      </Txt>
-      <Line style={styles.figures}>
-        <View>
-          <Label ink="feltMuted">{t("common.balance")}</Label>
-          <Txt
-            testID="home-balance"
-            variant={balance.length > 9 ? "heading" : "hero"}
-            ink="feltText"
-            figure
-          >
-            {balance}
-          </Txt>
-        </View>
-        <View>
-          <Label ink="feltMuted">{t("common.stake")}</Label>
-          <Txt variant="heading" ink="feltText" figure>
-            {formats.money(session.defaultStake)}
-          </Txt>
-        </View>
-      </Line>
-      <Txt variant="small" ink="feltMuted">
-        <Txt testID="home-unresolved" variant="small" ink="feltText" nested>
-          {t("common.unresolved", { count: session.unresolvedCount })}
+    <Touch
+      testID="home-card"
+      onPress={() =>
+        active ? router.navigate("/table") : openSession(session.id)
+      }
+    >
+      <Felt>
+        {!active && <Label ink="feltMuted">{t("home.last")}</Label>}
+        <Txt variant="strong" ink="feltText" numberOfLines={2}>
+          {session.name}
         </Txt>
-        {` · ${t("common.rounds", { count: session.roundCount })}`}
-      </Txt>
-      <View style={styles.progress}>{focused && <ShoeProgress />}</View>
-    </>
-  );
-}
-
-function EndedSession({ session }: { session: Session }) {
-  const { t } = useTranslation();
-  const formats = useFormats();
-  return (
-    <>
-      <Txt ink="feltMuted" centered numberOfLines={2}>
-        {session.name}
-      </Txt>
-      <Txt testID="home-last-result" variant="strong" ink="feltText" centered>
-        {`${t("history.net")} ${formats.change(session.net)}`}
-      </Txt>
-      <Txt variant="small" ink="feltMuted" centered>
-        {`${t("common.unresolved", { count: session.unresolvedCount })} · ${t("common.rounds", { count: session.roundCount })}`}
-      </Txt>
-    </>
+        {active ? (
+          <Line style={styles.figures}>
+            <Figure
+              main
+              testID="home-balance"
+              label={t("common.balance")}
+              text={balance}
+            />
+            <Figure
+              label={t("common.stake")}
+              text={formats.money(session.defaultStake)}
+            />
+          </Line>
+        ) : (
+          <Line style={styles.figures}>
+            <Figure
+              main
+              testID="home-last-result"
+              label={t("history.net")}
+              text={formats.change(session.net)}
+            />
+            <Figure label={t("common.balance")} text={balance} />
+          </Line>
+        )}
+        <Txt variant="small" ink="feltMuted">
+          <Txt testID="home-unresolved" variant="small" ink="feltText" nested>
+            {t("common.unresolved", { count: session.unresolvedCount })}
+          </Txt>
+          {` · ${t("common.rounds", { count: session.roundCount })}`}
+        </Txt>
+        {active && (
+          <View style={styles.progress}>{focused && <ShoeProgress />}</View>
+        )}
+      </Felt>
+    </Touch>
   );
 }
 
 export function SessionCard() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const latest = useAppSelector(selectLatestSession);
+  if (latest) return <LatestSession session={latest} />;
   return (
     <Felt>
-      {latest?.status === "active" ? (
-        <ActiveSession session={latest} />
-      ) : (
-        <>
-          <Txt variant="heading" ink="feltText" centered>
-            {t(latest ? "home.noActiveSession" : "home.noSession")}
-          </Txt>
-          {latest ? (
-            <EndedSession session={latest} />
-          ) : (
-            <Txt ink="feltMuted" centered>
-              {t("home.noSessionHint")}
-            </Txt>
-          )}
-        </>
-      )}
+      <View style={styles.empty}>
+        <Txt variant="heading" ink="feltText" centered>
+          {t("home.noSession")}
+        </Txt>
+        <Txt ink="feltMuted" centered>
+          {t("home.noSessionHint")}
+        </Txt>
+      </View>
     </Felt>
   );
 }
 
 const useStyles = themed((skin) => ({
   felt: {
-    flexGrow: 1,
-    maxHeight: 300,
     paddingHorizontal: SPACE.m,
     paddingVertical: 12,
     gap: SPACE.xs,
-    justifyContent: "center",
     borderRadius: RADIUS.sheet,
     borderWidth: 8,
     borderColor: skin.feltRim,
@@ -149,8 +170,10 @@ const useStyles = themed((skin) => ({
     alignItems: "flex-start",
     justifyContent: "space-between",
     flexWrap: "wrap",
-    marginTop: SPACE.s,
+    marginTop: SPACE.xs,
   },
+  second: { alignItems: "flex-end" },
+  empty: { paddingVertical: SPACE.m, gap: SPACE.s },
   progress: { minHeight: 28, gap: SPACE.xs },
   track: { height: 4, borderRadius: 2, backgroundColor: skin.feltTrack },
   filled: { height: 4, borderRadius: 2, backgroundColor: skin.feltProgress },

@@ -1,24 +1,24 @@
 import { FULL_CREDITS } from "@blackjack/rules";
-import { useNavigation } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Scroller } from "@/components/layout/Page";
 import { Button } from "@/components/ui/Button";
-import { FormError, Note } from "@/components/ui/Note";
+import { Icon } from "@/components/ui/Icon";
+import { FormError } from "@/components/ui/Note";
 import { Line, layout } from "@/components/ui/Panel";
 import { IconTile } from "@/components/ui/Tile";
-import { Txt } from "@/components/ui/Txt";
-import { useStrayTapGuard } from "@/components/ui/tap/StrayTapGuard";
+import { Label, Txt } from "@/components/ui/Txt";
+import { useOffersQuery } from "@/state/entitlement/queries";
 import { selectEntitlement } from "@/state/entitlement/selectors";
-import { buyPlan, loadPlans, restorePlan } from "@/state/entitlement/thunks";
-import { useAppDispatch, useAppSelector } from "@/state/hooks";
-import type { PlanId } from "@/storage/schema";
+import { useAppSelector } from "@/state/hooks";
+import { SPACE } from "@/theme/tokens";
+import { useSkin } from "@/theme/useSkin";
 import { RewardedAdButton } from "../ads/RewardedAdButton";
-import { goBack } from "../common/goBack";
-import { Pending } from "../common/Pending";
+import { QueryStatus } from "../common/QueryStatus";
 import { Screen } from "../common/Screen";
 import { useFailure } from "../common/useFailure";
-import { useLoaded } from "../common/useLoaded";
+import { PlanRow } from "./PlanRow";
+import { useBilling } from "./useBilling";
 import { usePlanStatus } from "./usePlanStatus";
 
 const BENEFITS = [
@@ -29,37 +29,12 @@ const BENEFITS = [
 
 export function Paywall() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const { tones, muted } = useSkin();
   const status = usePlanStatus();
-  const plans = useLoaded(loadPlans);
-  const busy = useAppSelector((state) => state.status.busy.billing);
-  const credits = useAppSelector((state) => selectEntitlement(state).credits);
-  const [asked, setAsked] = useState<PlanId | "restore" | null>(null);
+  const { credits, expiresAt } = useAppSelector(selectEntitlement);
+  const offers = useOffersQuery(expiresAt);
   const [failure, showFailure] = useFailure();
-  const [bought, setBought] = useState(false);
-  useStrayTapGuard();
-
-  async function ask(what: PlanId | "restore") {
-    if (bought) return;
-    setAsked(what);
-    showFailure(null);
-    const outcome = await dispatch(
-      what === "restore" ? restorePlan() : buyPlan(what),
-    );
-    if (outcome === "busy") return;
-    setAsked(null);
-    if (outcome === "offline") return showFailure("common.offline");
-    if (outcome !== "active") return showFailure(`paywall.outcome.${outcome}`);
-    setBought(true);
-    if (navigation.isFocused()) goBack();
-  }
-
-  const stateOf = (what: PlanId | "restore") => ({
-    disabled: busy,
-    busy: busy && asked === what,
-    onPress: () => ask(what),
-  });
+  const { busy, waiting, controlFor } = useBilling(showFailure);
 
   return (
     <Screen title={t("common.vip")}>
@@ -67,52 +42,57 @@ export function Paywall() {
         dock={
           <>
             <FormError text={failure} />
-            {plans.value?.map(({ id }) => (
-              <Button
-                key={id}
-                testID={`plan-${id}`}
-                look="main"
-                label={t(`paywall.plan.${id}`)}
-                {...stateOf(id)}
-              />
-            )) ?? <Pending loaded={plans} />}
-            <Button
-              testID="restore"
-              label={t("paywall.restore")}
-              {...stateOf("restore")}
-            />
             {!status.vip && credits < FULL_CREDITS && (
               <RewardedAdButton
                 testID="refill-credits"
                 showFailure={showFailure}
+                disabled={busy}
               />
             )}
+            <Button
+              testID="restore"
+              label={t("paywall.restore")}
+              {...controlFor("restore")}
+            />
           </>
         }
       >
-        {status.vip ? (
-          <Note
-            tone="green"
-            text={`${status.title} · ${t("paywall.extends")}`}
-          />
-        ) : (
-          <Txt
-            testID="paywall-status"
-            variant="smallStrong"
-            ink="purple"
-          >{`${t("settings.plan")}: ${status.title} · ${status.detail}`}</Txt>
-        )}
-        {BENEFITS.map(({ name, icon }) => (
-          <Line key={name}>
-            <IconTile icon={icon} tone="purple" />
-            <Txt style={layout.fill}>{t(`paywall.${name}`)}</Txt>
-          </Line>
-        ))}
-        <Txt variant="smallStrong">{t("ad.note")}</Txt>
+        <Line>
+          <IconTile icon="star" tone={status.vip ? "purple" : "neutral"} />
+          <View testID="paywall-status" style={layout.fill}>
+            <Txt variant="strong">{status.title}</Txt>
+            <Txt variant="small" ink="muted">
+              {status.detail}
+            </Txt>
+          </View>
+          {waiting && (
+            <ActivityIndicator aria-label={t("common.loading")} color={muted} />
+          )}
+        </Line>
+        <View style={styles.benefits}>
+          <Label>{t("paywall.gives")}</Label>
+          {BENEFITS.map(({ name, icon }) => (
+            <Line key={name}>
+              <Icon name={icon} size={18} color={tones.purple.ink} />
+              <Txt variant="small" style={layout.fill}>
+                {t(`paywall.${name}`)}
+              </Txt>
+            </Line>
+          ))}
+        </View>
+        <View style={layout.stack}>
+          {offers.data?.map((offer) => (
+            <PlanRow key={offer.id} offer={offer} {...controlFor(offer.id)} />
+          )) ?? <QueryStatus query={offers} />}
+        </View>
         <Txt variant="small" ink="muted">
-          {t("paywall.free")}
+          {`${t("ad.note")} ${t("paywall.free")}`}
         </Txt>
       </Scroller>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  benefits: { gap: 10, paddingVertical: SPACE.s },
+});
