@@ -1,10 +1,13 @@
 import { within } from "@/lib/within";
 import type { Backlog } from "./backlog";
 import { type Failure, failureOf, StorageError } from "./failures";
+import { host } from "./host";
 import type { Edit } from "./schema";
 import type { Select } from "./sql";
 
-const RETRY_MS = 2000;
+const FIRST_RETRY_MS = 2000;
+const LONGEST_RETRY_MS = 60_000;
+const RETRY_GROWTH = 1.05;
 const LONGEST_WRITE_MS = 3000;
 const LONGEST_READ_MS = 15_000;
 const NO_ANSWER = "The database doesn't answer";
@@ -26,6 +29,7 @@ export function queuedDatabase(
 ): Database & { stop(): Promise<void> } {
   let turn: Promise<unknown> = Promise.resolve();
   let failure: Failure | null = null;
+  let failedWrites = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let listener = (_failure: Failure | null) => {};
 
@@ -44,9 +48,12 @@ export function queuedDatabase(
   async function writeAll() {
     clearTimeout(retry);
     try {
+      if (failedWrites >= host.mostFailedWrites)
+        throw new Error("Too many writes have failed");
       while (!backlog.isEmpty()) await backlog.write();
     } catch (error) {
-      retry = setTimeout(writeSoon, RETRY_MS);
+      const wait = FIRST_RETRY_MS * RETRY_GROWTH ** failedWrites++;
+      retry = setTimeout(writeSoon, Math.min(wait, LONGEST_RETRY_MS));
       report(failureOf(error));
       throw error;
     }

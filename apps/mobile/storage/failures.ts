@@ -26,7 +26,8 @@ export class StorageError extends Error {
 /** expo-sqlite passes on an error's message, and neither its code nor its class. */
 const SIGNS: [FailureKind, RegExp][] = [
   ["notLoaded", /wasm|WebAssembly/i],
-  ["full", /disk is full|QuotaExceeded|no space/i],
+  // In a browser, a write that finds no room reaches SQLite as an I/O error.
+  ["full", /disk is full|disk I\/O error|QuotaExceeded|no space/i],
   ["damaged", /malformed|not a database|no such table|has lost its|JSON/],
 ];
 

@@ -6,4 +6,5 @@ export const host = {
   relaunch: (launchAgain: () => void) => launchAgain(),
   /** Whether a relaunch restarts the database and keeps what was queued for it. */
   relaunchMendsSaving: false,
+  mostFailedWrites: Infinity,
 };

@@ -35,4 +35,6 @@ export const host: typeof phoneHost = {
   // expo-sqlite's worker never recovers from a failed start.
   relaunch: () => window.location.reload(),
   relaunchMendsSaving: true,
+  // A write that finds no room throws through SQLite's WebAssembly and leaks its stack, which overflows after some 840.
+  mostFailedWrites: 250,
 };

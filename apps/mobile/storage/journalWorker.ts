@@ -27,7 +27,8 @@ async function open(name: string) {
     const root = await navigator.storage.getDirectory();
     const handle = await root.getFileHandle(name, { create: true });
     file ??= await (handle as WorkerFileHandle).createSyncAccessHandle();
-    file.write(contents, { at: 0 });
+    if (file.write(contents, { at: 0 }) !== RESERVED_BYTES)
+      throw new Error("The disk is full");
     state = "inStep";
   } catch {
     setTimeout(open, REOPEN_MS, name);
