@@ -45,6 +45,34 @@ test.describe("the browser's Back", () => {
     await expect(page).toHaveURL("/table");
   });
 
+  test("closes the sheet that a purchase returns to", async ({
+    page,
+    player,
+  }) => {
+    await player.finish("win", "win", "win", "win");
+    await player.tap("open-paywall", "plan-monthly");
+    await player.at("result-win").tap({ trial: true });
+    await page.goBack();
+    await expect(sheet(page)).toBeHidden();
+    await player.tap("key-me-5");
+    await page.goBack();
+    await expect(player.at("home-resume")).toBeVisible();
+  });
+
+  test("is not what the app's own Back is taken for, when that uncovers a sheet", async ({
+    page,
+    player,
+  }) => {
+    await player.finish("unresolved");
+    await player.tap("shoe-badge");
+    const gap = sheet(page).getByRole("button", { name: /Round 1/ });
+    await gap.tap();
+    await expect(page).toHaveURL(/round/);
+    await player.tap("finish-round", "back", "back");
+    await expect(page).toHaveURL("/table");
+    await expect(gap).toBeVisible();
+  });
+
   test("skips an ad and leaves the sheet beneath", async ({ page, player }) => {
     await player.finish("win", "win", "win", "win");
     await player.tap("watch-ad");

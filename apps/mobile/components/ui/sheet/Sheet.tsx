@@ -43,7 +43,7 @@ export function Sheet({
   const inFront = useIsFocused();
   // Large text would leave a pinned footer no room above it.
   const pinned = !useCrowded();
-  useSpareHistoryEntry();
+  useSpareHistoryEntry(inFront);
 
   return (
     <Dialog label={title} inFront={inFront} onDismiss={dismiss}>

@@ -10,4 +10,4 @@ export function takeBack(onBack: () => void): () => void {
 }
 
 /** Only a browser needs somewhere for Back to go. */
-export function useSpareHistoryEntry() {}
+export function useSpareHistoryEntry(_inFront: boolean) {}

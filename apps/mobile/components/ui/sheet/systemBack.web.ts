@@ -1,14 +1,16 @@
+import { useRoute } from "expo-router";
 import { useEffect } from "react";
 
 // A page can't refuse the browser's Back. So a screen that has shown a sheet keeps a spare history entry behind its
-// own, which Back bounces off while a sheet is open, and passes through otherwise. Taking the entry away with each
-// sheet would race with the router's own moves.
+// own, which Back bounces off while a sheet is open there, and passes through otherwise. Taking the entry away with
+// each sheet would race with the router's own moves.
 
-/** The router gives each of its entries an `id`, and a spare has that of its screen. */
-type Entry = { id?: string; spare?: true } | null;
+/** The router gives each of its entries an `id`. A spare shares that of the entry after it. */
+type Entry = { id?: string; spareOf?: string } | null;
 
 const takers: (() => void)[] = [];
-const withSpare = new Set<string | undefined>();
+const screensWithSpare = new Set<string>();
+let screenWithSheet: string | undefined;
 let lastId = (history.state as Entry)?.id;
 let bouncing = false;
 
@@ -17,45 +19,48 @@ export function takeBack(onBack: () => void): () => void {
   return () => void takers.splice(takers.indexOf(onBack), 1);
 }
 
-function addSpare() {
+const dismissTopmost = () => takers.at(-1)?.();
+
+function addSpare(screen: string) {
   const entry: Entry = history.state;
+  if (screensWithSpare.has(screen) && !entry?.spareOf) return;
+  screensWithSpare.add(screen);
   lastId = entry?.id;
-  if (withSpare.has(lastId) && !entry?.spare) return;
-  withSpare.add(lastId);
-  history.replaceState({ id: lastId, spare: true }, "");
+  history.replaceState({ id: lastId, spareOf: screen }, "");
   history.pushState({ id: lastId }, "");
 }
 
-export function useSpareHistoryEntry() {
+export function useSpareHistoryEntry(inFront: boolean) {
+  const screen = useRoute().key;
   useEffect(() => {
+    if (!inFront) return;
+    screenWithSheet = screen;
     // A screen that opens with a sheet gets its own entry just after this effect.
-    const timer = setTimeout(addSpare);
-    return () => clearTimeout(timer);
-  }, []);
+    const timer = setTimeout(addSpare, 0, screen);
+    return () => {
+      screenWithSheet = undefined;
+      clearTimeout(timer);
+    };
+  }, [screen, inFront]);
 }
 
-window.addEventListener(
-  "popstate",
-  (event) => {
-    const entry: Entry = event.state;
-    const sameScreen = entry?.id === lastId;
-    if (!entry?.spare) {
-      if (bouncing) event.stopImmediatePropagation();
-      bouncing = false;
-      lastId = entry?.id;
-      return;
-    }
+/** Runs ahead of the router's listener, which never hears of a spare. */
+function onPopState(event: PopStateEvent) {
+  const entry: Entry = event.state;
+  if (entry?.spareOf || (bouncing && entry?.id === lastId))
     event.stopImmediatePropagation();
-    if (!sameScreen) return history.forward();
-    const onBack = takers.at(-1);
-    if (!onBack) return history.back();
+  bouncing = false;
+  if (!entry?.spareOf) lastId = entry?.id;
+  else if (entry.id !== lastId) history.forward();
+  else if (entry.spareOf !== screenWithSheet) history.back();
+  else {
     bouncing = true;
     history.forward();
-    onBack();
-  },
-  { capture: true },
-);
+    dismissTopmost();
+  }
+}
 
+window.addEventListener("popstate", onPopState, { capture: true });
 window.addEventListener("keydown", ({ key }) => {
-  if (key === "Escape") takers.at(-1)?.();
+  if (key === "Escape") dismissTopmost();
 });
