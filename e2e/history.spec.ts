@@ -81,7 +81,7 @@ test("History nets each month, and its list and Home's follow a correction and a
 
   await player.tap("back", "history-session", "edit-session", "delete-session");
   await expect(player.at("delete-warning")).toContainText(
-    "“\u2068Friday\u2069” is removed from this device, with its 1 round",
+    "“\u2068Friday\u2069” from this device, with its 1 round",
   );
   await player.tap("confirm");
   await expect(player.at("history-session")).toHaveText([

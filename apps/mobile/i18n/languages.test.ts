@@ -52,10 +52,10 @@ describe.each(LANGUAGE_CODES)("%s", (code) => {
 
   // Text takes its direction from its first letter.
   if (LANGUAGES[code].rightToLeft)
-    test("starts no sentence with a Latin word", () => {
+    test("starts no sentence with a Latin word, or with a user's text", () => {
       const backwards = Object.values(strings).filter((text) =>
         /^\P{L}*\p{sc=Latin}.*[\p{sc=Arabic}\p{sc=Hebrew}]/u.test(
-          text.replace(/{{.*?}}/g, ""),
+          text.replace(/{{(?!name|email).*?}}/g, ""),
         ),
       );
       expect(backwards).toEqual([]);

@@ -67,11 +67,15 @@ export function RecordList<T extends { id: string }>({
       }
       initialNumToRender={FIRST_DRAWN}
       windowSize={3}
+      onEndReachedThreshold={2}
       onEndReached={() => setReached(rows.length)}
       ListHeaderComponent={header}
       ListFooterComponent={
         rows.length === 0 || isError || hasNextPage ? (
-          <QueryStatus query={query} empty={hasNextPage ? "" : empty} />
+          <QueryStatus
+            query={{ ...query, isFetching: isFetching || hasNextPage }}
+            empty={empty}
+          />
         ) : null
       }
       contentContainerStyle={styles.list}

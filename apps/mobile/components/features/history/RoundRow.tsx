@@ -117,7 +117,7 @@ export function RoundRow({ round }: { round: RoundLine }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TARGET, paddingHorizontal: 12, paddingVertical: SPACE.xs },
-  place: { minWidth: 66 },
+  place: { minWidth: 74 },
   cards: { flexWrap: "wrap", gap: SPACE.xs },
   dealer: { flexShrink: 1, gap: SPACE.xs },
   result: { alignItems: "flex-end", maxWidth: "40%" },
