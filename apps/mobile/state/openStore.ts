@@ -15,7 +15,9 @@ const recoverFromLoss =
     await dispatch(resumeProfile());
     if (
       selectActiveSession(getState()) &&
-      !selectRoundView(getState(), OPEN_ROUND).shoe.missedCards
+      !selectRoundView(getState(), OPEN_ROUND).shoeRounds.some(
+        ({ missedCards }) => missedCards,
+      )
     )
       dispatch(toggleMissedCards());
   };

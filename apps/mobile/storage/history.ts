@@ -1,7 +1,7 @@
 import { type Review, type ReviewedRound, reviewOf } from "@blackjack/rules";
 import type { Records, RuleSet, Session } from "./schema";
 import { type Select, selectRecords } from "./sql";
-import { readSessionHead, readShoes, shoesNeeded } from "./workingSet";
+import { readWorkingSet } from "./workingSet";
 
 /** Records numbered below `before`, newest first. */
 export type PageQuery = { before: number; limit: number };
@@ -68,14 +68,10 @@ export async function readSessionBefore(
   select: Select,
   { profileId, number }: Session,
 ): Promise<Partial<Records>> {
-  const [before] = await select<{ id: string; lastShoe: number }>(
-    `SELECT id, (SELECT max("index") FROM shoes WHERE sessionId = sessions.id) AS lastShoe
-     FROM sessions WHERE profileId = ? AND number < ? ORDER BY number DESC LIMIT 1`,
+  const [before] = await select<{ id: string }>(
+    `SELECT id FROM sessions WHERE profileId = ? AND number < ? ORDER BY number DESC LIMIT 1`,
     profileId,
     number,
   );
-  if (!before) return {};
-  const head = await readSessionHead(select, before.id);
-  const needed = shoesNeeded(before.lastShoe, head.undoActions);
-  return { ...head, ...(await readShoes(select, before.id, needed)) };
+  return before ? readWorkingSet(select, before.id) : {};
 }

@@ -1,6 +1,12 @@
-import { type Rank, type Result, type Rows, rowsOf } from "@blackjack/rules";
+import {
+  type Rank,
+  type Result,
+  type RowName,
+  type Rows,
+  rowsOf,
+} from "@blackjack/rules";
 import type { PageQuery } from "./history";
-import type { Round, RowName, Session } from "./schema";
+import type { Round, Session } from "./schema";
 import type { Select } from "./sql";
 
 /** A finished round as a list or the CSV file shows it. */
@@ -22,7 +28,7 @@ type Stored<Line> = Omit<Line, keyof Rows> & {
 };
 
 const LINE_COLUMNS = `rounds.id, rounds.number, stake, result, claimed, payout, rounds.createdAt,
-  shoes."index" AS shoe, json_array_length(doubled) AS handCount,
+  shoes."index" AS shoe, json_array_length(hands) AS handCount,
   (SELECT json_group_array(json_array("row", handIndex, rank)) FROM
     (SELECT * FROM cards WHERE roundId = rounds.id AND NOT deleted ORDER BY seq)) AS cards`;
 

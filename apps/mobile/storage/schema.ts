@@ -1,18 +1,17 @@
 import type {
-  Confirmations,
+  Card,
+  Deal,
   Decks,
-  HandOutcome,
+  KnownRules,
   Money,
-  Rank,
   Result,
-  TableRules,
+  SessionTotals,
+  Terms,
 } from "@blackjack/rules";
 
 /** Milliseconds since 1970. Records are ordered by their numbers, never by time. */
 export type Moment = number;
 
-export const ROWS = ["dealer", "me", "others"] as const;
-export type RowName = (typeof ROWS)[number];
 export type PlanId = "monthly" | "sixMonth" | "annual";
 
 export type Account = {
@@ -47,26 +46,25 @@ export type Entitlement = {
   updatedAt: Moment;
 };
 
-export type RuleSet = TableRules & {
+export type RuleSet = KnownRules & {
   id: string;
   profileId: string;
   decks: Decks;
-  confirmed: Confirmations;
 };
 
-export type Session = {
+export type Session = SessionTotals & {
   id: string;
   profileId: string;
   number: number;
   name: string;
   startBalance: Money;
+  /** The bet on each box of a new round. */
   defaultStake: Money;
+  boxes: number;
+  /** Newest first. */
+  recentStakes: Money[];
   ruleSetId: string;
   status: "active" | "ended";
-  /** Totals over the finished rounds, written with each of them. */
-  roundCount: number;
-  unresolvedCount: number;
-  net: Money;
   createdAt: Moment;
   endedAt: Moment | null;
 };
@@ -76,44 +74,29 @@ export type Shoe = {
   sessionId: string;
   index: number;
   decks: Decks;
-  missedCards: boolean;
   startedAt: Moment;
   closedAt: Moment | null;
 };
 
-export type Round = {
+export type Round = Omit<Deal, "cards"> & {
   id: string;
   sessionId: string;
   shoeId: string;
   number: number;
-  stake: Money;
-  /** How many first stakes were netted into `stake`. Null when that isn't known. */
-  nettedStakes: number | null;
-  /** For each hand, the outcome that the player set in place of the cards'. Empty when none was set. */
-  chosenOutcomes: (HandOutcome | null)[];
-  /** Null while the round is being played. */
+  /** Null while the round is being played. It, the stake and the payout change only when the round is saved. */
   result: Result | null;
+  stake: Money;
+  payout: Money | null;
   /** The win that the player asked for when it was saved as unresolved. */
   claimed: Result | null;
-  payout: Money | null;
-  bjPayout: TableRules["bjPayout"] | null;
+  terms: Terms | null;
   creditSpent: boolean;
-  /** One entry for each of the player's hands. */
-  doubled: boolean[];
-  currentHand: number;
+  missedCards: boolean;
   shuffleAfter: boolean;
   createdAt: Moment;
 };
 
-export type CardEntry = {
-  id: string;
-  roundId: string;
-  row: RowName;
-  handIndex: number;
-  rank: Rank;
-  seq: number;
-  deleted: boolean;
-};
+export type CardEntry = Card & { roundId: string; deleted: boolean };
 
 export type StepType =
   | "add"
@@ -123,9 +106,15 @@ export type StepType =
   | "split"
   | "unsplit"
   | "double"
+  | "insurance"
+  | "surrender"
+  | "answer"
+  | "stake"
   | "finishRound"
   | "correctRound"
+  | "removeRound"
   | "newShoe"
+  | "removeShoe"
   | "decks"
   | "missedCards";
 
@@ -138,10 +127,11 @@ export type UndoAction = {
     inverse: Edit[];
     roundId: string;
     roundNumber: number;
-    shoeIndex: number;
-    /** The round's result before the step. */
-    result: Result | null;
-    card?: { row: RowName; rank: Rank };
+    /** Whether that round was finished before the step. */
+    finished: boolean;
+    /** The shoes that must be in memory for the inverse to apply. */
+    shoeIds: string[];
+    card?: Pick<Card, "row" | "rank">;
   };
   at: Moment;
 };

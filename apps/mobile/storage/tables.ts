@@ -27,16 +27,17 @@ const COLUMNS: { [T in TableName]: Columns<Tables[T]> } = {
   },
   sessions: {
     id: text, profileId: text, number: integer, name: text, startBalance: integer, defaultStake: integer,
-    ruleSetId: text, status: text, roundCount: integer,
+    boxes: integer, recentStakes: json, ruleSetId: text, status: text, roundCount: integer,
     unresolvedCount: integer, net: integer, createdAt: integer, endedAt: integer,
   },
   shoes: {
-    id: text, sessionId: text, index: integer, decks: integer, missedCards: flag, startedAt: integer, closedAt: integer,
+    id: text, sessionId: text, index: integer, decks: integer, startedAt: integer, closedAt: integer,
   },
   rounds: {
-    id: text, sessionId: text, shoeId: text, number: integer, stake: integer, nettedStakes: integer,
-    chosenOutcomes: json, result: text, claimed: text, payout: integer, bjPayout: text, creditSpent: flag,
-    doubled: json, currentHand: integer, shuffleAfter: flag, createdAt: integer,
+    id: text, sessionId: text, shoeId: text, number: integer,
+    hands: json, bets: json, insurance: text, extra: integer, pick: json, heldMoves: json, oneDeal: flag,
+    result: text, stake: integer, payout: integer, claimed: text, terms: json, creditSpent: flag,
+    missedCards: flag, shuffleAfter: flag, createdAt: integer,
   },
   cards: {
     id: text, roundId: text, row: text, handIndex: integer, rank: text, seq: integer, deleted: flag,

@@ -1,43 +1,41 @@
-import type { Records, Session, UndoAction } from "./schema";
+import type { Records, Session, Shoe, UndoAction } from "./schema";
 import { type Select, selectRecords } from "./sql";
 
-/**
- * The shoes that must be in memory: the given one, those that an undo step
- * touches, and the one before each, where a card can be moved to.
- */
+/** A shoe is in memory if it is the one in view, a neighbour that a mend can reach, or one that Undo can. */
 export function shoesNeeded(
-  index: number,
+  shoes: readonly Shoe[],
+  inView: number,
   steps: readonly UndoAction[],
-): Set<number> {
-  const indexes = [index, ...steps.map(({ payload }) => payload.shoeIndex)];
-  return new Set(
-    indexes.flatMap((each) => [each - 1, each]).filter((each) => each > 0),
+): Shoe[] {
+  const undoable = new Set(steps.flatMap(({ payload }) => payload.shoeIds));
+  return shoes.filter(
+    ({ id, index }) => Math.abs(index - inView) <= 1 || undoable.has(id),
   );
 }
 
-export async function readShoes(
-  select: Select,
-  sessionId: string,
-  indexes: Iterable<number>,
-) {
-  const wanted = `WHERE sessionId = ? AND "index" IN (SELECT value FROM json_each(?))`;
-  const inWanted = `WHERE shoeId IN (SELECT id FROM shoes ${wanted})`;
-  const values = [sessionId, JSON.stringify([...indexes])];
-  const [shoes, rounds, cards] = await Promise.all([
-    selectRecords(select, "shoes", wanted, ...values),
-    selectRecords(select, "rounds", inWanted, ...values),
+export const lastShoeIndex = (shoes: readonly Shoe[]) =>
+  Math.max(...shoes.map(({ index }) => index));
+
+/** These shoes, with their rounds and cards. */
+export async function readPlay(select: Select, shoes: Shoe[]) {
+  const inShoes = "WHERE shoeId IN (SELECT value FROM json_each(?))";
+  const ids = JSON.stringify(shoes.map(({ id }) => id));
+  const [rounds, cards] = await Promise.all([
+    selectRecords(select, "rounds", inShoes, ids),
     selectRecords(
       select,
       "cards",
-      `WHERE roundId IN (SELECT id FROM rounds ${inWanted})`,
-      ...values,
+      `WHERE roundId IN (SELECT id FROM rounds ${inShoes})`,
+      ids,
     ),
   ]);
   return { shoes, rounds, cards };
 }
 
+/** A session with its rules, its undo steps and the list of its shoes. */
 export async function readSessionHead(select: Select, sessionId: string) {
-  const [sessions, ruleSets, undoActions] = await Promise.all([
+  const [shoes, sessions, ruleSets, undoActions] = await Promise.all([
+    selectRecords(select, "shoes", "WHERE sessionId = ?", sessionId),
     selectRecords(select, "sessions", "WHERE id = ?", sessionId),
     selectRecords(
       select,
@@ -53,7 +51,18 @@ export async function readSessionHead(select: Select, sessionId: string) {
     ),
   ]);
   if (ruleSets.length !== 1) throw new Error("A session has lost its rules");
-  return { sessions, ruleSets, undoActions };
+  return { shoes, sessions, ruleSets, undoActions };
+}
+
+/** What the Table and Undo need of a session. */
+export async function readWorkingSet(select: Select, sessionId: string) {
+  const head = await readSessionHead(select, sessionId);
+  const shoes = shoesNeeded(
+    head.shoes,
+    lastShoeIndex(head.shoes),
+    head.undoActions,
+  );
+  return { ...head, ...(await readPlay(select, shoes)) };
 }
 
 /** A profile with its latest session; null when there is no such profile. */
@@ -64,27 +73,21 @@ export async function readProfile(
   const [profiles, entitlements, [latest]] = await Promise.all([
     selectRecords(select, "profiles", "WHERE id = ?", profileId),
     selectRecords(select, "entitlements", "WHERE profileId = ?", profileId),
-    select<Pick<Session, "id" | "status"> & { lastShoe: number }>(
-      `SELECT id, status, (SELECT max("index") FROM shoes WHERE sessionId = sessions.id) AS lastShoe
-       FROM sessions WHERE profileId = ? ORDER BY number DESC LIMIT 1`,
+    select<Pick<Session, "id" | "status">>(
+      `SELECT id, status FROM sessions WHERE profileId = ? ORDER BY number DESC LIMIT 1`,
       profileId,
     ),
   ]);
   if (profiles.length === 0) return null;
   if (entitlements.length === 0) throw new Error("A profile has lost its plan");
   if (!latest) return { profiles, entitlements };
-  const head = await readSessionHead(select, latest.id);
-  const play = await readShoes(
-    select,
-    latest.id,
-    shoesNeeded(latest.lastShoe, head.undoActions),
-  );
+  const play = await readWorkingSet(select, latest.id);
   if (
     latest.status === "active" &&
     !play.rounds.some(({ result }) => result === null)
   )
     throw new Error("The active session has lost its open round");
-  return { profiles, entitlements, ...head, ...play };
+  return { profiles, entitlements, ...play };
 }
 
 export async function findRound(

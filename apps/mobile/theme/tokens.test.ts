@@ -18,6 +18,18 @@ test.each(Object.entries({ DARK, LIGHT }))(
       [skin.onMain, skin.main],
       [skin.cardInk, skin.cardFace],
       [skin.feltMuted, skin.feltGlow],
+      [skin.onChip, skin.chip],
+      ...Object.values(skin.lit).map((fill) => [skin.onLit, fill]),
+      ...Object.values(skin.rows).flatMap(({ ground, key, ink }) => [
+        [ink, key],
+        ...[
+          ink,
+          skin.text,
+          skin.muted,
+          skin.tones.gold.ink,
+          skin.tones.red.ink,
+        ].map((text) => [text, ground]),
+      ]),
       ...Object.values(skin.tones).flatMap(({ ink, tint }) => [
         ...[tint, skin.page, skin.panel, skin.key].map((ground) => [
           ink,

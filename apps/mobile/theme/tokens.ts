@@ -19,6 +19,8 @@ export type Tone = { ink: string; tint: string };
 const SHARED = {
   cardFace: "#ffffff",
   cardInk: "#111111",
+  restingCard: "#c9cdd1",
+  newestCard: "#9a63e0",
   felt: "#041209",
   feltGlow: "#0b2414",
   feltRim: "#0f2215",
@@ -26,6 +28,17 @@ const SHARED = {
   feltMuted: "#bfbebe",
   feltTrack: "#24402d",
   feltProgress: "#bd96ea",
+  chip: "#5b3a94",
+  onChip: "#ffffff",
+  /** The advice, and the button that carries it out. They are the brightest things on the Table in both themes. */
+  lit: {
+    green: "#b5dd85",
+    blue: "#8ccaf0",
+    gold: "#f0b67c",
+    plum: "#d5b6da",
+    red: "#f98b7d",
+  },
+  onLit: "#111111",
   scrim: "rgba(0, 0, 0, 0.6)",
 };
 
@@ -42,6 +55,11 @@ export const DARK = {
   muted: "#bfbebe",
   main: "#fcfcfc",
   onMain: "#32302f",
+  rows: {
+    dealer: { ground: "#07190e", key: "#1b3d27", ink: "#cdeed6" },
+    me: { ground: "#091724", key: "#1b3a55", ink: "#cfe8fa" },
+    others: { ground: "#161514", key: "#302e2c", ink: "#e4e2e1" },
+  },
   tones: {
     neutral: { ink: "#e4e2e1", tint: "#2c2a29" },
     green: { ink: "#b5dd85", tint: "#2c3a21" },
@@ -54,6 +72,7 @@ export const DARK = {
 };
 
 export type Palette = typeof DARK;
+export type LitTone = keyof Palette["lit"];
 
 export const LIGHT: Palette = {
   ...SHARED,
@@ -68,6 +87,11 @@ export const LIGHT: Palette = {
   muted: "#615e5c",
   main: "#32302f",
   onMain: "#fcfcfc",
+  rows: {
+    dealer: { ground: "#dcefe0", key: "#b4dabe", ink: "#123d20" },
+    me: { ground: "#dcebf9", key: "#b3d4f0", ink: "#0f3a5a" },
+    others: { ground: "#edebe8", key: "#d6d3cf", ink: "#32302f" },
+  },
   tones: {
     neutral: { ink: "#32302f", tint: "#efeeed" },
     green: { ink: "#3c6410", tint: "#e2f3cf" },

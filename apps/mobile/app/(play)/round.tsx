@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { FinishedRound } from "@/components/features/table/FinishedRound";
+import { FinishedRound } from "@/components/features/table/editor/FinishedRound";
 
 export default function RoundRoute() {
   const { id, resolve } = useLocalSearchParams();

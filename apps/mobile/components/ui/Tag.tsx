@@ -24,7 +24,9 @@ export function Tag({
 const styles = StyleSheet.create({
   tag: {
     paddingHorizontal: 7,
-    paddingVertical: 5,
+    minHeight: 24,
+    paddingVertical: 2,
+    justifyContent: "center",
     borderRadius: RADIUS.card,
     flexShrink: 1,
   },

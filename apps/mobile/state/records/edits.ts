@@ -18,6 +18,23 @@ export const set = <T extends TableName>(
   fields: Partial<Tables[T]>,
 ) => ({ op: "set", table, id, fields }) as Edit;
 
+const same = (a: unknown, b: unknown) =>
+  a === b || JSON.stringify(a) === JSON.stringify(b);
+
+/** Sets those of the fields that differ from the record's, if any do. */
+export function changedFields<T extends TableName>(
+  table: T,
+  record: Identified,
+  fields: Partial<Tables[T]>,
+): Edit[] {
+  const changed = Object.entries(fields).filter(
+    ([name, value]) => !same(record[name], value),
+  );
+  return changed.length > 0
+    ? [set<TableName>(table, record.id, Object.fromEntries(changed))]
+    : [];
+}
+
 export const drop = (table: TableName, id: string) =>
   ({ op: "drop", table, id }) as Edit;
 

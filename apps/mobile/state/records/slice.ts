@@ -1,6 +1,6 @@
 import { createAction, type UnknownAction } from "@reduxjs/toolkit";
 import type { Edit, Records, TableName } from "@/storage/schema";
-import { shoesNeeded } from "@/storage/workingSet";
+import { lastShoeIndex, shoesNeeded } from "@/storage/workingSet";
 import { applyEdits } from "./edits";
 
 /** One action of the user's: applied here and written by autosave, both as a whole. */
@@ -55,11 +55,7 @@ function trimmed(records: Records): Records {
   const ownShoes = records.shoes.filter(
     ({ sessionId }) => sessionId === session.id,
   );
-  const needed = shoesNeeded(
-    Math.max(...ownShoes.map(({ index }) => index)),
-    undoActions,
-  );
-  const shoes = ownShoes.filter(({ index }) => needed.has(index));
+  const shoes = shoesNeeded(ownShoes, lastShoeIndex(ownShoes), undoActions);
   const shoeIds = new Set(shoes.map(({ id }) => id));
   const rounds = records.rounds.filter(({ shoeId }) => shoeIds.has(shoeId));
   const roundIds = new Set(rounds.map(({ id }) => id));

@@ -1,45 +1,45 @@
-import type { Money } from "@blackjack/rules";
+import { type Money, withRecentStake } from "@blackjack/rules";
 import type { Edit, RuleSet, Session } from "@/storage/schema";
+import type { Dependencies } from "../dependencies";
 import { selectDraftRules } from "../draft/selectors";
 import { draftUsed } from "../draft/slice";
 import type { State, Thunk } from "../makeStore";
 import { selectProfileId } from "../profile/selectors";
+import { commit } from "../records/commit";
 import { drop, put, set } from "../records/edits";
-import { recordsEdited, recordsTrimmed } from "../records/slice";
+import { recordsTrimmed } from "../records/slice";
 import { newRound, newShoe } from "../table/newRecords";
-import { resultEdits } from "../table/resultThunks";
+import { lastRoundEdits } from "../table/resultThunks";
 import { OPEN_ROUND, selectRoundView } from "../table/roundView";
 import { selectActiveSession, selectLatestSession } from "./selectors";
 
 /** Ends the active session. Cards still on the table are kept as an unresolved round. */
-function closingEdits(state: State, now: number): Edit[] {
-  if (!selectActiveSession(state)) return [];
-  const view = selectRoundView(state, OPEN_ROUND);
-  const { round, shoe, session } = view;
+function closingEdits(state: State, dependencies: Dependencies): Edit[] {
+  const session = selectActiveSession(state);
+  if (!session) return [];
   return [
-    ...(view.cards.length > 0
-      ? resultEdits(view, { result: "unresolved", stake: round.stake }, now)
-      : [drop("rounds", round.id)]),
-    set("shoes", shoe.id, { closedAt: now }),
-    set("sessions", session.id, { status: "ended", endedAt: now }),
+    ...lastRoundEdits(dependencies, selectRoundView(state, OPEN_ROUND)),
+    set("sessions", session.id, {
+      status: "ended",
+      endedAt: dependencies.now(),
+    }),
     ...state.records.undoActions
       .filter(({ sessionId }) => sessionId === session.id)
       .map(({ id }) => drop("undoActions", id)),
   ];
 }
 
-export const closeSession =
-  (): Thunk =>
-  (dispatch, getState, { now }) => {
-    dispatch(recordsEdited(closingEdits(getState(), now())));
-    dispatch(recordsTrimmed());
-  };
+export const closeSession = (): Thunk => (dispatch, getState, dependencies) => {
+  dispatch(commit(closingEdits(getState(), dependencies)));
+  dispatch(recordsTrimmed());
+};
 
 export const startSession =
   (form: { name: string; startBalance: Money; defaultStake: Money }): Thunk =>
   (dispatch, getState, dependencies) => {
     const state = getState();
     const profileId = selectProfileId(state);
+    const latest = selectLatestSession(state);
     const rules: RuleSet = {
       ...selectDraftRules(state),
       id: dependencies.newId(),
@@ -49,7 +49,12 @@ export const startSession =
       ...form,
       id: dependencies.newId(),
       profileId,
-      number: (selectLatestSession(state)?.number ?? 0) + 1,
+      number: (latest?.number ?? 0) + 1,
+      boxes: 1,
+      recentStakes: withRecentStake(
+        latest?.recentStakes ?? [],
+        form.defaultStake,
+      ),
       ruleSetId: rules.id,
       status: "active",
       roundCount: 0,
@@ -60,8 +65,8 @@ export const startSession =
     };
     const shoe = newShoe(dependencies, session.id, 1, rules.decks);
     dispatch(
-      recordsEdited([
-        ...closingEdits(state, dependencies.now()),
+      commit([
+        ...closingEdits(state, dependencies),
         put("ruleSets", rules),
         put("sessions", session),
         put("shoes", shoe),

@@ -1,85 +1,82 @@
-import { handToPlay, pipsOf, type Rank } from "@blackjack/rules";
-import type { CardEntry, RowName } from "@/storage/schema";
-import { put, set } from "../records/edits";
-import { type Attempt, applyUndoable } from "../undo/steps";
-import { handsOf, type RoundView, selectRoundView } from "./roundView";
-
-export type Destination = { row: RowName; handIndex: number } | "previousRound";
+import {
+  addCard,
+  type CardPlace,
+  changeRank,
+  moveCard,
+  pipsOf,
+  type Rank,
+  type RowName,
+  removeCard,
+} from "@blackjack/rules";
+import type { CardEntry } from "@/storage/schema";
+import type { Attempt } from "../records/commit";
+import { applyUndoable } from "../undo/steps";
+import { changeDeal, dealEdits } from "./dealEdits";
+import { type RoundView, selectRoundView } from "./roundView";
 
 const lacks = ({ unseen }: RoundView, rank: Rank) => unseen[pipsOf(rank)] < 1;
 
 export const recordCard =
   (roundId: string, row: RowName, rank: Rank): Attempt =>
   (dispatch, getState, { newId }) => {
-    const view = selectRoundView(getState(), roundId);
-    if (lacks(view, rank)) return { code: "overdrawn", rank };
-    const { round, rules } = view;
-    const card: CardEntry = {
-      id: newId(),
-      roundId: round.id,
-      row,
-      handIndex: row === "me" ? round.currentHand : 0,
-      rank,
-      seq: view.nextSeq,
-      deleted: false,
-    };
-    const edits = [put("cards", card)];
-    // Written even when the tab stays, so that Undo comes back to this hand.
-    if (row === "me" && round.doubled.length > 1) {
-      const hands = handsOf([...view.cards, card], round.doubled);
-      edits.push(
-        set("rounds", round.id, {
-          currentHand: handToPlay(hands, round.currentHand, rules),
-        }),
-      );
-    }
-    return dispatch(applyUndoable("add", view, edits, { card }));
-  };
-
-export const changeRank =
-  (card: CardEntry, rank: Rank): Attempt =>
-  (dispatch, getState) => {
-    if (rank === card.rank) return;
-    const view = selectRoundView(getState(), card.roundId);
-    if (pipsOf(rank) !== pipsOf(card.rank) && lacks(view, rank))
+    if (lacks(selectRoundView(getState(), roundId), rank))
       return { code: "overdrawn", rank };
     return dispatch(
-      applyUndoable("edit", view, [set("cards", card.id, { rank })], { card }),
-    );
-  };
-
-export const deleteCard =
-  (card: CardEntry): Attempt =>
-  (dispatch, getState) => {
-    const view = selectRoundView(getState(), card.roundId);
-    return dispatch(
-      applyUndoable(
-        "delete",
-        view,
-        [set("cards", card.id, { deleted: true })],
-        {
-          card,
-        },
+      changeDeal(
+        roundId,
+        { type: "add", card: { row, rank } },
+        ({ deal, nextSeq, rules }) =>
+          addCard(deal, { id: newId(), row, rank, seq: nextSeq }, rules),
       ),
     );
   };
 
-export const moveCard =
-  (card: CardEntry, to: Destination): Attempt =>
+export const correctRank =
+  (card: CardEntry, rank: Rank): Attempt =>
   (dispatch, getState) => {
+    if (rank === card.rank) return;
+    if (
+      pipsOf(rank) !== pipsOf(card.rank) &&
+      lacks(selectRoundView(getState(), card.roundId), rank)
+    )
+      return { code: "overdrawn", rank };
+    return dispatch(
+      changeDeal(card.roundId, { type: "edit", card }, ({ deal, rules }) =>
+        changeRank(deal, card, rank, rules),
+      ),
+    );
+  };
+
+export const deleteCard = (card: CardEntry) =>
+  changeDeal(card.roundId, { type: "delete", card }, ({ deal, rules }) =>
+    removeCard(deal, card, rules),
+  );
+
+export const moveWithinRound = (card: CardEntry, to: CardPlace) =>
+  changeDeal(card.roundId, { type: "move", card }, ({ deal, rules }) =>
+    moveCard(deal, card, to, rules),
+  );
+
+/** The card is deleted here, and entered as the previous round's last. */
+export const moveToPreviousRound =
+  (card: CardEntry): Attempt =>
+  (dispatch, getState, { newId }) => {
     const view = selectRoundView(getState(), card.roundId);
-    const move = (fields: Partial<CardEntry>) =>
-      dispatch(
-        applyUndoable("move", view, [set("cards", card.id, fields)], { card }),
-      );
-    if (to !== "previousRound") return move(to);
-    if (!view.previous) return;
+    if (!view.previous || !view.cards.some(({ id }) => id === card.id)) return;
     const target = selectRoundView(getState(), view.previous.id);
-    if (target.shoe !== view.shoe && lacks(target, card.rank))
-      return { code: "overdrawn", rank: card.rank };
-    return move({
-      roundId: target.round.id,
-      handIndex: card.row === "me" ? target.round.currentHand : 0,
-      seq: target.nextSeq,
-    });
+    const { row, rank } = card;
+    if (target.shoe !== view.shoe && lacks(target, rank))
+      return { code: "overdrawn", rank };
+    const edits = [
+      ...dealEdits(view, removeCard(view.deal, card, view.rules)),
+      ...dealEdits(
+        target,
+        addCard(
+          target.deal,
+          { id: newId(), row, rank, seq: target.nextSeq },
+          target.rules,
+        ),
+      ),
+    ];
+    return dispatch(applyUndoable(view, { type: "move", edits, card }));
   };

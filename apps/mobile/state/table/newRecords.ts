@@ -1,4 +1,4 @@
-import type { Decks } from "@blackjack/rules";
+import { betsOf, type Deal, type Decks, emptyDeal } from "@blackjack/rules";
 import type { Round, Session, Shoe } from "@/storage/schema";
 import type { Dependencies } from "../dependencies";
 
@@ -13,33 +13,35 @@ export function newShoe(
     sessionId,
     index,
     decks,
-    missedCards: false,
     startedAt: now(),
     closedAt: null,
   };
 }
 
+export const nextBets = ({ defaultStake, boxes }: Session) =>
+  betsOf({ stake: defaultStake, boxes });
+
+/** The deal's cards, if it has any, are records of their own. */
 export function newRound(
   { newId, now }: Dependencies,
   session: Session,
   shoe: Shoe,
   number: number,
+  { cards: _cards, ...deal }: Deal = emptyDeal(nextBets(session)),
 ): Round {
   return {
+    ...deal,
     id: newId(),
     sessionId: session.id,
     shoeId: shoe.id,
     number,
-    stake: session.defaultStake,
-    nettedStakes: 1,
-    chosenOutcomes: [],
     result: null,
-    claimed: null,
+    stake: session.defaultStake,
     payout: null,
-    bjPayout: null,
+    claimed: null,
+    terms: null,
     creditSpent: false,
-    doubled: [false],
-    currentHand: 0,
+    missedCards: false,
     shuffleAfter: false,
     createdAt: now(),
   };

@@ -1,106 +1,192 @@
-import { type Money, payoutOf, type Result } from "@blackjack/rules";
-import { shallowEqual } from "react-redux";
-import type { CardEntry, Edit, Round } from "@/storage/schema";
-import { creditEdits } from "../entitlement/credits";
-import { put, set } from "../records/edits";
-import { type Attempt, applyUndoable } from "../undo/steps";
-import { newRound } from "./newRecords";
-import { dealEdits, dealFrom } from "./nextDeal";
+import {
+  type Card,
+  dealBegunEarly,
+  dealFrom,
+  type Ending,
+  type Result,
+  termsOf,
+  unresolvedEnding,
+} from "@blackjack/rules";
+import type { Edit, Round } from "@/storage/schema";
+import type { Dependencies } from "../dependencies";
+import type { State } from "../makeStore";
+import type { Attempt } from "../records/commit";
+import { changedFields, drop, put, set, shift } from "../records/edits";
+import { applyUndoable, type Step } from "../undo/steps";
+import { newRound, nextBets } from "./newRecords";
 import { type RoundView, selectRoundView } from "./roundView";
-import { nextShoe } from "./shoeThunks";
+import { markLeftBehind, shuffleAfter } from "./shoeEdits";
 
-export type Settlement = {
-  result: Result;
-  stake: Money;
+export type Saving = {
+  ending: Ending;
   claimed?: Result;
-  /** How the hands came to that stake. Without it the round keeps its own. */
-  netting?: Pick<Round, "nettedStakes" | "chosenOutcomes">;
-  /** The first of the open round's cards that belong to the next one. */
-  nextDeal?: CardEntry;
+  /** The first of the round's cards that belong to the next. `ending` is then that of the cards before it. */
+  secondDeal?: Card;
 };
 
-/** A finished round keeps the blackjack payout that it had. */
-export const bjPayoutOf = ({ round, rules }: RoundView) =>
-  round.bjPayout ?? rules.bjPayout;
+/** Keeps a win that has no credit as an unresolved round that claims it. */
+export const asClaim = (saving: Saving): Saving => ({
+  ...saving,
+  ending: unresolvedEnding(saving.ending.deal),
+  claimed: saving.ending.result,
+});
 
-/** The round's result, with the session's totals kept in step. */
-export function resultEdits(
+function savedFields(
+  { round, rules }: Pick<RoundView, "round" | "rules">,
+  { ending, claimed }: Saving,
+): Partial<Round> {
+  const {
+    deal: { cards: _cards, ...play },
+    ...figures
+  } = ending;
+  return {
+    ...play,
+    ...figures,
+    oneDeal: true,
+    terms: termsOf(rules),
+    claimed:
+      figures.result === "unresolved" ? (claimed ?? round.claimed) : null,
+  };
+}
+
+const cardEdits = (roundId: string, cards: readonly Card[] = []) =>
+  cards.map(({ id, handIndex, seq }) =>
+    set("cards", id, { roundId, handIndex, seq }),
+  );
+
+function finishing(
+  dependencies: Dependencies,
   view: RoundView,
-  { result, stake, claimed, netting }: Settlement,
-  now: number,
-): Edit[] {
-  const { round, session } = view;
-  const bjPayout = bjPayoutOf(view);
-  const payout = payoutOf(result, stake, bjPayout);
-  const finishing = round.result === null;
+  saving: Saving,
+): Step[] {
+  const { round, session, rules } = view;
+  const { ending, secondDeal } = saving;
+  const { bets, insurance, extra } = ending.deal;
+  const handedOn =
+    secondDeal && dealFrom(view.deal, secondDeal, nextBets(session), rules);
+  const shuffle = round.shuffleAfter
+    ? shuffleAfter(dependencies, view.shoe)
+    : undefined;
+  const next = newRound(
+    dependencies,
+    session,
+    shuffle?.shoe ?? view.shoe,
+    round.number + 1,
+    handedOn,
+  );
   return [
-    set("rounds", round.id, {
-      result,
-      stake,
-      ...netting,
-      payout,
-      bjPayout,
-      claimed: result === "unresolved" ? (claimed ?? round.claimed) : null,
-      createdAt: finishing ? now : round.createdAt,
-    }),
-    set("sessions", session.id, {
-      roundCount: session.roundCount + Number(finishing),
-      unresolvedCount:
-        session.unresolvedCount +
-        Number(result === "unresolved") -
-        Number(round.result === "unresolved"),
-      net: session.net + (payout ?? 0) - (round.payout ?? 0),
-    }),
+    // A step of its own, so that the round reopens with what was typed.
+    {
+      type: "stake",
+      edits: changedFields("rounds", round, { bets, insurance, extra }),
+    },
+    {
+      type: "finishRound",
+      edits: [
+        set("rounds", round.id, {
+          ...savedFields(view, saving),
+          createdAt: dependencies.now(),
+        }),
+        ...(shuffle?.edits ?? []),
+        put("rounds", next),
+        ...cardEdits(next.id, handedOn?.cards),
+      ],
+    },
   ];
 }
 
-function isSettledAs(
-  round: Round,
-  { result, stake, claimed, netting = round }: Settlement,
-): boolean {
-  return (
-    result === round.result &&
-    stake === round.stake &&
-    (!claimed || claimed === round.claimed) &&
-    netting.nettedStakes === round.nettedStakes &&
-    shallowEqual(netting.chosenOutcomes, round.chosenOutcomes)
+/**
+ * The second deal of a finished round becomes a round after it, unresolved until the player
+ * gives its result. If it is only how the next round began, it joins that one.
+ */
+function partingEdits(
+  dependencies: Dependencies,
+  state: State,
+  view: RoundView,
+  first: Card,
+): Edit[] {
+  const { round, next, session, shoe, rules } = view;
+  const deal = dealFrom(view.deal, first, round.bets, rules);
+  const joined =
+    next?.shoeId === shoe.id &&
+    dealBegunEarly(deal, selectRoundView(state, next.id).deal, rules);
+  if (joined) {
+    const { cards, ...play } = joined;
+    return [
+      ...changedFields("rounds", next, play),
+      ...cardEdits(next.id, cards),
+    ];
+  }
+  const added = newRound(dependencies, session, shoe, round.number + 1);
+  const saved = savedFields(
+    { round: added, rules },
+    { ending: unresolvedEnding(deal) },
   );
+  return [
+    shift("rounds", session.id, added.number, 1),
+    put("rounds", { ...added, ...saved, createdAt: round.createdAt }),
+    ...cardEdits(added.id, deal.cards),
+  ];
 }
 
 /** Finishes the open round and opens the next, or corrects a finished one. */
 export const saveResult =
-  (roundId: string, settlement: Settlement): Attempt =>
+  (roundId: string, saving: Saving): Attempt =>
   (dispatch, getState, dependencies) => {
     const view = selectRoundView(getState(), roundId);
-    const { round, session, shoe } = view;
-    const { result, nextDeal } = settlement;
-    if (isSettledAs(round, settlement)) return;
-    const planEdits = creditEdits(
-      getState(),
-      round,
-      result,
-      dependencies.now(),
-    );
-    if (!planEdits) return { code: "noCredit" };
-    const edits = resultEdits(view, settlement, dependencies.now());
-    if (round.result !== null)
+    if (view.round.result === null)
       return dispatch(
-        applyUndoable("correctRound", view, edits, { planEdits }),
+        applyUndoable(view, ...finishing(dependencies, view, saving)),
       );
+    const first = view.cards.find(({ id }) => id === saving.secondDeal?.id);
+    const edits = [
+      ...changedFields("rounds", view.round, savedFields(view, saving)),
+      ...(first ? partingEdits(dependencies, getState(), view, first) : []),
+    ];
+    return dispatch(applyUndoable(view, { type: "correctRound", edits }));
+  };
 
-    const shuffle = round.shuffleAfter
-      ? nextShoe(dependencies, view)
-      : { next: shoe, edits: [] };
-    const next = newRound(
-      dependencies,
-      session,
-      shuffle.next,
-      round.number + 1,
+/** What ending the session does to the open round and its shoe. Cards still on the table are kept as an unresolved round. */
+export function lastRoundEdits(
+  dependencies: Dependencies,
+  view: RoundView,
+): Edit[] {
+  const { round, deal } = view;
+  const now = dependencies.now();
+  const closing = set("shoes", view.shoe.id, { closedAt: now });
+  if (deal.cards.length === 0)
+    return [...markLeftBehind(view), drop("rounds", round.id), closing];
+  return [
+    set("rounds", round.id, {
+      ...savedFields(view, { ending: unresolvedEnding(deal) }),
+      createdAt: now,
+    }),
+    ...(round.shuffleAfter
+      ? shuffleAfter(dependencies, { ...view.shoe, closedAt: now }).edits
+      : [closing]),
+  ];
+}
+
+/** Removes a finished round with its cards, and a shoe that held nothing else. */
+export const removeRound =
+  (roundId: string): Attempt =>
+  (dispatch, getState) => {
+    const view = selectRoundView(getState(), roundId);
+    const { round, shoe, session, shoeRounds, shoeAfter } = view;
+    if (round.result === null) return;
+    const cards = getState().records.cards.filter(
+      (card) => card.roundId === round.id,
     );
-    edits.push(
-      ...shuffle.edits,
-      put("rounds", next),
-      ...dealEdits(dealFrom(view, nextDeal), next.id),
-    );
-    return dispatch(applyUndoable("finishRound", view, edits, { planEdits }));
+    const edits = [
+      ...markLeftBehind(view),
+      ...cards.map(({ id }) => drop("cards", id)),
+      drop("rounds", round.id),
+      shift("rounds", session.id, round.number + 1, -1),
+    ];
+    if (shoeRounds.length === 1 && shoeAfter)
+      edits.push(
+        drop("shoes", shoe.id),
+        shift("shoes", session.id, shoe.index + 1, -1),
+      );
+    return dispatch(applyUndoable(view, { type: "removeRound", edits }));
   };

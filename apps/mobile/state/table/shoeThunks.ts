@@ -1,135 +1,133 @@
-import { type Decks, overdrawn, pipsLabel, type Rank } from "@blackjack/rules";
-import type { Shoe } from "@/storage/schema";
-import type { Dependencies } from "../dependencies";
-import type { State, Thunk } from "../makeStore";
-import { put, set } from "../records/edits";
-import { type Attempt, applyUndoable, type Refusal } from "../undo/steps";
-import { newShoe } from "./newRecords";
 import {
+  type Decks,
+  overdrawn,
+  pipsLabel,
+  type Rank,
+  ranksOf,
+} from "@blackjack/rules";
+import type { Round, Shoe } from "@/storage/schema";
+import type { State } from "../makeStore";
+import type { Attempt, Refusal } from "../records/commit";
+import { changedFields, drop, set, shift } from "../records/edits";
+import { applyUndoable } from "../undo/steps";
+import {
+  cardsOfRounds,
   OPEN_ROUND,
   type RoundView,
-  ranksOf,
   selectRoundView,
 } from "./roundView";
+import { markLeftBehind, shuffleAfter } from "./shoeEdits";
 
-function refusalOf(decks: Decks, seen: readonly Rank[]): Refusal | undefined {
-  const pips = overdrawn(decks, seen);
+/** Refuses a shoe that can't hold its own rounds and the added ones. */
+function overflowOf(
+  { records }: State,
+  shoe: Shoe,
+  added: readonly Round[] = [],
+): Refusal | undefined {
+  const rounds = [
+    ...records.rounds.filter(({ shoeId }) => shoeId === shoe.id),
+    ...added,
+  ];
+  const pips = overdrawn(
+    shoe.decks,
+    ranksOf(cardsOfRounds(records.cards, rounds)),
+  );
   if (pips) return { code: "overdrawn", rank: pipsLabel(pips) as Rank };
 }
 
-export function nextShoe(
-  dependencies: Dependencies,
-  { shoe, session }: RoundView,
-) {
-  const next = newShoe(dependencies, session.id, shoe.index + 1, shoe.decks);
-  return {
-    next,
-    edits: [
-      set("shoes", shoe.id, { closedAt: dependencies.now() }),
-      put("shoes", next),
-    ],
-  };
-}
-
-export function canStartShoeAt({
-  shoe,
-  shoeRounds,
-  round,
-}: RoundView): boolean {
-  return shoe.closedAt === null && shoeRounds[0] !== round;
-}
+export const opensShoe = ({ shoeRounds, round }: RoundView) =>
+  shoeRounds[0] === round;
 
 const roundsFrom = ({ round, shoeRounds }: RoundView) =>
-  shoeRounds.filter(({ number }) => number >= round.number);
+  shoeRounds.slice(shoeRounds.indexOf(round));
 
-const movesTo = (shoe: Shoe, view: RoundView) =>
-  roundsFrom(view).map(({ id }) => set("rounds", id, { shoeId: shoe.id }));
+const movesTo = (shoe: Shoe, rounds: readonly Round[]) =>
+  rounds.map(({ id }) => set("rounds", id, { shoeId: shoe.id }));
 
-/** Puts this round of the open shoe, and every later one, in a new shoe. */
+/** Puts this round, and the later ones of its shoe, in a new shoe. */
 export const startShoeAt =
-  (roundId: string): Thunk =>
+  (roundId: string): Attempt =>
   (dispatch, getState, dependencies) => {
     const view = selectRoundView(getState(), roundId);
-    const { round, shoe } = view;
-    const edits =
-      round.result === null && round.shuffleAfter
-        ? [set("rounds", round.id, { shuffleAfter: false })]
-        : [];
-    if (canStartShoeAt(view)) {
-      const { next, edits: shuffle } = nextShoe(dependencies, view);
-      edits.push(...shuffle, ...movesTo(next, view));
-    } else if (round.result === null && shoe.missedCards) {
-      // A shoe with no earlier round is new already, but for this mark.
-      edits.push(set("shoes", shoe.id, { missedCards: false }));
+    const { round, cards } = view;
+    const edits = changedFields("rounds", round, { shuffleAfter: false });
+    if (round.result === null && cards.length === 0)
+      edits.push(...markLeftBehind(view));
+    if (!opensShoe(view)) {
+      const shuffle = shuffleAfter(dependencies, view.shoe);
+      edits.push(...shuffle.edits, ...movesTo(shuffle.shoe, roundsFrom(view)));
     }
-    if (edits.length > 0) dispatch(applyUndoable("newShoe", view, edits));
+    return dispatch(applyUndoable(view, { type: "newShoe", edits }));
   };
 
-/** The open shoe, if it could have begun with this round of the shoe before it. */
-export function selectLateShoe(state: State, roundId: string) {
-  const { round, shoe, shoeRounds } = selectRoundView(state, roundId);
-  if (shoeRounds[0] === round) return;
-  return state.records.shoes.find(
-    ({ sessionId, index, closedAt }) =>
-      sessionId === shoe.sessionId &&
-      index === shoe.index + 1 &&
-      closedAt === null,
-  );
-}
-
-/** Puts this round of the previous shoe, and every later one, in the open shoe. */
-export const moveShoeStartTo =
+/** Mends a New shoe that was tapped late: this round, and the later ones of its shoe, join the next. */
+export const startNextShoeAt =
   (roundId: string): Attempt =>
   (dispatch, getState) => {
-    const state = getState();
-    const late = selectLateShoe(state, roundId);
-    if (!late) return;
-    const view = selectRoundView(state, roundId);
-    const moved = new Set(roundsFrom(view).map(({ id }) => id));
-    const cards = state.records.cards.filter(
-      (card) => moved.has(card.roundId) && !card.deleted,
-    );
+    const view = selectRoundView(getState(), roundId);
+    if (!view.shoeAfter || opensShoe(view)) return;
+    const rounds = roundsFrom(view);
     return (
-      refusalOf(late.decks, [
-        ...selectRoundView(state, OPEN_ROUND).seen,
-        ...ranksOf(cards),
-      ]) ?? dispatch(applyUndoable("newShoe", view, movesTo(late, view)))
+      overflowOf(getState(), view.shoeAfter, rounds) ??
+      dispatch(
+        applyUndoable(view, {
+          type: "newShoe",
+          edits: movesTo(view.shoeAfter, rounds),
+        }),
+      )
+    );
+  };
+
+/** Mends a New shoe that was tapped by mistake: this round's shoe joins the one before it. */
+export const removeShuffle =
+  (roundId: string): Attempt =>
+  (dispatch, getState) => {
+    const view = selectRoundView(getState(), roundId);
+    const { shoe, shoeBefore, shoeRounds } = view;
+    if (!shoeBefore) return;
+    const { decks, closedAt } = shoe;
+    const edits = [
+      ...movesTo(shoeBefore, shoeRounds),
+      set("shoes", shoeBefore.id, { decks, closedAt }),
+      drop("shoes", shoe.id),
+      shift("shoes", shoe.sessionId, shoe.index + 1, -1),
+    ];
+    return (
+      overflowOf(getState(), { ...shoeBefore, decks }, shoeRounds) ??
+      dispatch(applyUndoable(view, { type: "removeShoe", edits }))
     );
   };
 
 export const shuffleAfterRound =
-  (shuffleAfter: boolean): Thunk =>
+  (shuffles: boolean): Attempt =>
   (dispatch, getState) => {
     const view = selectRoundView(getState(), OPEN_ROUND);
-    if (view.round.shuffleAfter !== shuffleAfter)
-      dispatch(
-        applyUndoable("newShoe", view, [
-          set("rounds", view.round.id, { shuffleAfter }),
-        ]),
-      );
+    const edits = changedFields("rounds", view.round, {
+      shuffleAfter: shuffles,
+    });
+    return dispatch(applyUndoable(view, { type: "newShoe", edits }));
   };
 
 export const changeDecks =
   (decks: Decks): Attempt =>
   (dispatch, getState) => {
     const view = selectRoundView(getState(), OPEN_ROUND);
-    if (view.shoe.decks === decks) return;
+    const edits = [
+      ...changedFields("shoes", view.shoe, { decks }),
+      ...changedFields("ruleSets", view.rules, { decks }),
+    ];
     return (
-      refusalOf(decks, view.seen) ??
-      dispatch(
-        applyUndoable("decks", view, [
-          set("shoes", view.shoe.id, { decks }),
-          set("ruleSets", view.rules.id, { decks }),
-        ]),
-      )
+      overflowOf(getState(), { ...view.shoe, decks }) ??
+      dispatch(applyUndoable(view, { type: "decks", edits }))
     );
   };
 
-export const toggleMissedCards = (): Thunk => (dispatch, getState) => {
+export const toggleMissedCards = (): Attempt => (dispatch, getState) => {
   const view = selectRoundView(getState(), OPEN_ROUND);
-  dispatch(
-    applyUndoable("missedCards", view, [
-      set("shoes", view.shoe.id, { missedCards: !view.shoe.missedCards }),
-    ]),
-  );
+  const marked = view.shoeRounds.filter(({ missedCards }) => missedCards);
+  const edits =
+    marked.length > 0
+      ? marked.map(({ id }) => set("rounds", id, { missedCards: false }))
+      : [set("rounds", view.round.id, { missedCards: true })];
+  return dispatch(applyUndoable(view, { type: "missedCards", edits }));
 };

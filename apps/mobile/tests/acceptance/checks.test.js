@@ -30,10 +30,10 @@ test("1. a new guest has no sessions and 3 credits", () => {
 test("2. six decks refuse a 25th ace", async () => {
   await startSession();
   await deal({ others: Array(24).fill("A") });
-  expect(screen.queryByTestId("toast")).toBeNull();
+  expect(screen.queryByTestId("refusal")).toBeNull();
 
   await tap("key-others-A");
-  expect(shown("toast")).toHaveTextContent("More A than this shoe holds");
+  expect(shown("refusal")).toHaveTextContent("More A than this shoe holds");
   expect(textsOf("card-others")).toHaveLength(24);
   expect(shown("unseen-A")).toHaveTextContent("0");
   expect(shown("cards-seen")).toHaveTextContent("24 / 312 seen");

@@ -60,7 +60,7 @@ describe("a deal entered before Finish round", () => {
     await tap("finish-round", "result-win");
     await editLastRound();
     await tapCard("others", 1);
-    await tap("move-next");
+    await tap("move-next", "result-win");
     expect(rows()).toEqual(["10 8", "10 9", "2"]);
     await tap("back");
     expect(rows()).toEqual(["6", "5", "3"]);
@@ -73,7 +73,49 @@ test("a forgotten Split is made from a card of the pair", async () => {
   await tap("edit-split");
   await tapCard("me", 2);
   await tap("move-hand-2");
-  expect(textsOf("card-me")).toEqual(["9", "K"]);
-  await tap("hand-2");
   expect(textsOf("card-me")).toEqual(["9", "Q"]);
+  await tap("hand-1");
+  expect(textsOf("card-me")).toEqual(["9", "K"]);
+});
+
+describe("New deal?", () => {
+  test("asks about an unmarked double before it saves", async () => {
+    await deal({ dealer: [6], me: [6, 5, 3] });
+    await deal({ dealer: [10, 4, "K"], me: [2, 3] });
+    await tap("ask-yes");
+    expect(shown("question")).toHaveTextContent(/Did you double/);
+    await tap("ask-yes");
+    expect(shown("table-balance")).toHaveTextContent("480");
+    expect(shown("advice")).toHaveTextContent("Hit");
+  });
+
+  test("asks for the result of a round that its cards don't decide", async () => {
+    await deal({ me: [10], dealer: [10, 9, 6] });
+    await tap("ask-yes", "result-loss");
+    expect(shown("table-balance")).toHaveTextContent("490");
+    expect(rows()).toEqual(["6", "", ""]);
+  });
+});
+
+test("parting a finished round asks for each result", async () => {
+  await deal({ me: [10, 9], dealer: [10, 8, 9] });
+  await deal({ me: [10, 7], dealer: ["K"] });
+  await tap("finish-round", "result-loss", "round-result");
+  await tapCard("dealer", 2);
+  await tap("move-next", "result-win");
+  expect(screen.getByText("Result of round 2")).toBeVisible();
+  await tap("result-loss", "back");
+  expect(shown("rounds-recorded")).toHaveTextContent("2 rounds");
+  expect(shown("table-balance")).toHaveTextContent("500");
+});
+
+test("a refused card is recorded two taps later, once the shuffle is placed", async () => {
+  await deal({ others: Array(24).fill("A") });
+  await playRound("loss");
+  await playRound("loss");
+  await deal({ me: ["A", "A"] });
+  expect(shown("refusal")).toHaveTextContent("More A than this shoe holds");
+  await tap("missed-shuffle", "shoe-round");
+  expect(rows()).toEqual(["", "A", ""]);
+  expect(shown("cards-seen")).toHaveTextContent("4 / 312 seen");
 });

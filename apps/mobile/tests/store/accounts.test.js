@@ -109,7 +109,9 @@ test("the tutorial, opened mid-round by a VIP and then killed, changes nothing",
 
   const sandbox = makeSandbox();
   sandbox.dispatch(recordCard(OPEN_ROUND, "me", "A"));
-  sandbox.dispatch(saveResult(OPEN_ROUND, { result: "win", stake: STAKE }));
+  sandbox.dispatch(
+    saveResult(OPEN_ROUND, phone.saving(OPEN_ROUND, "win", STAKE)),
+  );
   expect(sandbox.getState().records.entitlements).toMatchObject([
     { vip: false, credits: 2 },
   ]);

@@ -1,7 +1,6 @@
 import { parse } from "csv-parse/sync";
 import { buyPlan } from "@/state/entitlement/thunks";
 import { exportCsv, ROUNDS_PER_PAGE } from "@/state/history/exportThunks";
-import { splitHand } from "@/state/table/handThunks";
 import { OPEN_ROUND } from "@/state/table/roundView";
 import { startShoeAt } from "@/state/table/shoeThunks";
 import { atTable } from "./phone";
@@ -18,7 +17,7 @@ test("a name like a formula stays text and a negative payout stays a number", as
   const phone = await atTable({ name: '=1+1, "Zoë" 夜' });
   phone.deal("dealer", "10 6");
   phone.deal("me", "8 8");
-  phone.run(splitHand(OPEN_ROUND));
+  phone.move("split");
   phone.deal("me", "3 K 10");
   phone.finish("loss", 12_500);
   phone.deal("others", "A");

@@ -58,7 +58,7 @@ describe.each(VERSIONS)("records of version %i", (version) => {
     expect([phone.hands(), phone.view().session.net]).toEqual([["10 6"], 0]);
   });
 
-  test("a split round opens with its hands, and with its netting from version 3", async () => {
+  test("a split round opens with its hands, and the bet that explains its stake", async () => {
     await phone.run(continueAsGuest());
     const [{ id }] = phone.disk.rows(
       "SELECT id FROM rounds WHERE result = 'win'",
@@ -66,10 +66,10 @@ describe.each(VERSIONS)("records of version %i", (version) => {
     await phone.run(loadRound(id));
     expect(phone.view(id).round).toMatchObject({
       stake: 30_000,
-      doubled: [true, false],
-      nettedStakes: version < 3 ? null : 3,
-      chosenOutcomes: version < 3 ? [] : [null, "win"],
+      bets: [10_000],
+      extra: 0,
     });
+    expect(phone.hands(id)).toEqual(["8 3 10 x2", "8 K"]);
   });
 
   test("the account signs in with its plan", async () => {

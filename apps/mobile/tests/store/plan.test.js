@@ -260,7 +260,11 @@ describe("a wrong clock", () => {
     const lines = await phone.run(
       loadRoundLines(phone.view().session.id, { before: 99, limit: 99 }, false),
     );
-    expect(lines.map(({ me }) => me)).toEqual(["6 7", "4 5", "2 3"]);
+    expect(lines.map(({ hands }) => hands[0].join(" "))).toEqual([
+      "6 7",
+      "4 5",
+      "2 3",
+    ]);
   });
 
   test("doesn't erase VIP", async () => {

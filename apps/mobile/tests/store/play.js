@@ -1,16 +1,35 @@
+import { dealBefore, endingAs, spotOf } from "@blackjack/rules";
 import { draftChanged } from "@/state/draft/slice";
+import { set } from "@/state/records/edits";
+import { recordsEdited } from "@/state/records/slice";
 import { startSession } from "@/state/session/thunks";
 import { recordCard } from "@/state/table/cardThunks";
+import { playMove } from "@/state/table/handThunks";
 import { saveResult } from "@/state/table/resultThunks";
 import { OPEN_ROUND, selectRoundView } from "@/state/table/roundView";
-import { undo } from "@/state/undo/steps";
+import { markInsurance } from "@/state/table/stakeThunks";
+import { undo } from "@/state/undo/thunks";
+
+const ROWS = { d: "dealer", m: "me", o: "others" };
 
 export const STAKE = 10_000;
 
 /** Plays at the table through a phone's store. */
 export const playOn = (phone) => ({
   view: (roundId = OPEN_ROUND) => selectRoundView(phone.state(), roundId),
-  hands: () => phone.view().hands.map(({ cards }) => cards.join(" ")),
+  /** Each hand's cards, and "x2" after a doubled one. */
+  hands(roundId) {
+    const { deal } = phone.view(roundId);
+    return deal.hands.map((_, index) => {
+      const { cards, doubled } = spotOf(deal, index);
+      return cards.join(" ") + (doubled ? " x2" : "");
+    });
+  },
+  card: (row, index, roundId) =>
+    phone
+      .view(roundId)
+      .cards.filter((card) => card.row === row)
+      .at(index),
   start({ name = "Evening", ...rules } = {}) {
     phone.run(draftChanged(rules));
     phone.run(
@@ -21,13 +40,40 @@ export const playOn = (phone) => ({
     for (const rank of ranks.split(" ").filter(Boolean))
       expect(phone.run(recordCard(OPEN_ROUND, row, rank))).toBeUndefined();
   },
-  save: (roundId, result, stake = STAKE) =>
-    phone.run(saveResult(roundId, { result, stake })),
+  move: (kind, hand) => phone.run(playMove(OPEN_ROUND, { kind, hand })),
+  /** Taps on the Table: "d6 m8 m8 split m3 double o10 nextHand hand1 insure save". */
+  enter(taps) {
+    for (const tap of taps.split(" ").filter(Boolean)) {
+      const [, row, rank] = tap.match(/^([dmo])([\dAJQK]+)$/) ?? [];
+      if (row) phone.deal(ROWS[row], rank);
+      else if (tap === "insure") phone.run(markInsurance(OPEN_ROUND));
+      else if (tap === "save") {
+        const { state, ending } = phone.view().standing;
+        expect(state).toBe("decided");
+        expect(phone.run(saveResult(OPEN_ROUND, { ending }))).toBeUndefined();
+      } else if (tap.startsWith("hand"))
+        phone.move("select", Number(tap.slice(4)) - 1);
+      else phone.move(tap);
+    }
+  },
+  /** What a button of the result sheet would save, with any stake typed there. */
+  saving(roundId, result, stake, secondDeal) {
+    const { deal: whole, rules } = phone.view(roundId);
+    const deal = secondDeal ? dealBefore(whole, secondDeal) : whole;
+    const bets = deal.bets.map((bet) => stake ?? bet);
+    return { ending: endingAs({ ...deal, bets }, result, rules), secondDeal };
+  },
+  save: (roundId, ...choice) =>
+    phone.run(saveResult(roundId, phone.saving(roundId, ...choice))),
   /** Returns the finished round's id. */
   finish(result, stake) {
     const { id } = phone.view().round;
     expect(phone.save(id, result, stake)).toBeUndefined();
     return id;
   },
-  undo: (roundId = OPEN_ROUND) => phone.run(undo(roundId)),
+  setCredits: (credits) =>
+    phone.run(
+      recordsEdited([set("entitlements", phone.plan().id, { credits })]),
+    ),
+  undo: (roundId) => phone.run(undo(phone.view(roundId).session.id)),
 });

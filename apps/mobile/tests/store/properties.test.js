@@ -4,31 +4,31 @@ import fc from "fast-check";
 import { buyPlan } from "@/state/entitlement/thunks";
 import { changeRules } from "@/state/session/ruleThunks";
 import {
-  changeRank,
+  correctRank,
   deleteCard,
-  moveCard,
+  moveToPreviousRound,
+  moveWithinRound,
   recordCard,
 } from "@/state/table/cardThunks";
 import {
-  selectHand,
-  splitHand,
-  splitLate,
-  toggleDouble,
-  unsplitHand,
+  keepAsOneDeal,
+  mendSplit,
+  playMove,
+  unsplit,
 } from "@/state/table/handThunks";
 import { loadRound } from "@/state/table/loadRound";
-import { canStartDealAt, moveDeal } from "@/state/table/nextDeal";
-import { saveResult } from "@/state/table/resultThunks";
+import { removeRound, saveResult } from "@/state/table/resultThunks";
 import { OPEN_ROUND } from "@/state/table/roundView";
 import {
   changeDecks,
-  moveShoeStartTo,
+  removeShuffle,
   shuffleAfterRound,
+  startNextShoeAt,
   startShoeAt,
   toggleMissedCards,
 } from "@/state/table/shoeThunks";
-import { selectUndoable } from "@/state/undo/steps";
-import { readerOf, selectRecords } from "@/storage/sql";
+import { changeWager, markInsurance } from "@/state/table/stakeThunks";
+import { selectRecords } from "@/storage/sql";
 import { atTable, byId, DAY, pass, TABLES } from "./phone";
 
 const SEED = 21;
@@ -40,50 +40,43 @@ function expectSame(actual, expected) {
 
 const pick = (list, n) => list[n % list.length];
 
+/** A button of the result sheet, unless it is off. */
+function press(phone, id, ...choice) {
+  const saving = phone.saving(id, ...choice);
+  return saving.ending && phone.run(saveResult(id, saving));
+}
+
 /** Each is at most one undo step on the round `id`. */
 const STEPS = {
   card: (phone, { id, row, rank }) => phone.run(recordCard(id, row, rank)),
   myEight: (phone, { id }) => phone.run(recordCard(id, "me", "8")),
   changeRank: (phone, { card, rank }) =>
-    card && phone.run(changeRank(card, rank)),
+    card && phone.run(correctRank(card, rank)),
   deleteCard: (phone, { card }) => card && phone.run(deleteCard(card)),
-  moveCard: (phone, { card, row }) =>
-    card && phone.run(moveCard(card, { row, handIndex: 0 })),
-  moveBack: (phone, { card }) =>
-    card && phone.run(moveCard(card, "previousRound")),
-  split: (phone, { id }) => phone.run(splitHand(id)),
-  splitLate: (phone, { card }) => card && phone.run(splitLate(card)),
-  nextDeal(phone, { id, card, result, stake }) {
-    if (!card || !canStartDealAt(phone.view(id), card)) return;
-    if (id !== OPEN_ROUND) return phone.run(moveDeal(card));
-    return phone.run(saveResult(id, { result, stake, nextDeal: card }));
+  moveCard(phone, { id, card, row, n }) {
+    const handIndex = row === "me" ? n % phone.hands(id).length : 0;
+    return card && phone.run(moveWithinRound(card, { row, handIndex }));
   },
-  unsplit: (phone, { id }) => phone.run(unsplitHand(id)),
-  double: (phone, { id }) => phone.run(toggleDouble(id)),
-  result: (phone, { id, result, stake }) => phone.save(id, result, stake),
-  nettedResult(phone, { id, result, stake, n }) {
-    const netting = {
-      nettedStakes: pick([null, 1, 2, 3], n),
-      chosenOutcomes: phone
-        .view(id)
-        .hands.map((_, at) => pick([null, "win", "loss"], n + at)),
-    };
-    return phone.run(saveResult(id, { result, stake, netting }));
-  },
-  win: (phone, { id }) => phone.save(id, "win"),
+  moveBack: (phone, { card }) => card && phone.run(moveToPreviousRound(card)),
+  split: (phone, { id }) => phone.run(playMove(id, { kind: "split" })),
+  mendSplit: (phone, { card }) => card && phone.run(mendSplit(card)),
+  secondDeal: (phone, { id, card, result }) =>
+    card !== phone.view(id).cards[0] &&
+    press(phone, id, result, undefined, card),
+  oneDeal: (phone, { id }) => phone.run(keepAsOneDeal(id)),
+  unsplit: (phone, { id }) => phone.run(unsplit(id)),
+  double: (phone, { id }) => phone.run(playMove(id, { kind: "double" })),
+  insure: (phone, { id }) => phone.run(markInsurance(id)),
+  wager: (phone, { stake, n }) =>
+    phone.run(changeWager({ stake, boxes: 1 + (n % 3) })),
+  // A stake typed for the open round is a step of its own.
+  result: (phone, { id, result, stake }) =>
+    press(phone, id, result, id === OPEN_ROUND ? undefined : stake),
+  win: (phone, { id }) => press(phone, id, "win"),
+  removeRound: (phone, { id }) => phone.run(removeRound(id)),
   newShoe: (phone, { id }) => phone.run(startShoeAt(id)),
-  lateShoe(phone, { n }) {
-    const { shoe } = phone.view();
-    const earlier = phone
-      .records()
-      .rounds.filter(
-        ({ sessionId, shoeId }) =>
-          sessionId === shoe.sessionId && shoeId !== shoe.id,
-      )
-      .sort((a, b) => b.number - a.number);
-    const round = earlier[n % 2];
-    return round && phone.run(moveShoeStartTo(round.id));
-  },
+  lateShoe: (phone, { id }) => phone.run(startNextShoeAt(id)),
+  removeShuffle: (phone, { id }) => phone.run(removeShuffle(id)),
   shuffleAfter: (phone, { n }) => phone.run(shuffleAfterRound(n % 2 === 0)),
   decks: (phone, { n }) => phone.run(changeDecks(pick([6, 8], n))),
   missedCards: (phone) => phone.run(toggleMissedCards()),
@@ -103,7 +96,10 @@ const EVENTS = {
     STEPS.myEight(phone, move);
     STEPS.split(phone, move);
   },
-  tab: (phone, { id, n }) => phone.run(selectHand(id, n % 3)),
+  typedResult: (phone, { id, result, stake }) =>
+    press(phone, id, result, stake),
+  tab: (phone, { id, n }) =>
+    phone.run(playMove(id, { kind: "select", hand: n % 3 })),
   rules: (phone, { n }) =>
     phone.run(changeRules({ bjPayout: pick(["3:2", "6:5"], n) })),
   newSession: (phone, { n }) => n % 3 === 0 && phone.start(),
@@ -161,7 +157,7 @@ async function aim(phone, move) {
 
 async function readAll(phone) {
   await phone.database.flush();
-  const select = readerOf(phone.disk.connect());
+  const select = async (sql) => phone.disk.rows(sql);
   const all = {};
   for (const table of TABLES)
     all[table] = await selectRecords(select, table, "");
@@ -194,11 +190,11 @@ function expectCountsSound(phone, { shoes, rounds, cards }) {
   expect(
     live.filter(
       ({ roundId, handIndex }) =>
-        handIndex >= roundOf.get(roundId).doubled.length,
+        handIndex >= roundOf.get(roundId).hands.length,
     ),
   ).toEqual([]);
   expect(
-    rounds.filter(({ currentHand, doubled }) => currentHand >= doubled.length),
+    rounds.filter(({ pick, hands }) => pick && pick.hand >= hands.length),
   ).toEqual([]);
 }
 
@@ -208,8 +204,8 @@ function expectMoneySound({ sessions, rounds }) {
     const finished = rounds.filter(
       ({ sessionId, result }) => sessionId === session.id && result,
     );
-    const payouts = finished.map(({ result, stake, bjPayout }) =>
-      payoutOf(result, stake, bjPayout),
+    const payouts = finished.map(({ result, stake, terms }) =>
+      payoutOf(result, stake, terms.bjPayout),
     );
     expect(finished.map(({ payout }) => payout)).toEqual(payouts);
     expect(session).toMatchObject({
@@ -217,6 +213,24 @@ function expectMoneySound({ sessions, rounds }) {
       roundCount: finished.length,
       unresolvedCount: payouts.filter((payout) => payout === null).length,
     });
+  }
+}
+
+function expectNumberedInOrder({ sessions, shoes, rounds }) {
+  const ascending = (numbers) => numbers.toSorted((a, b) => a - b);
+  for (const { id } of sessions) {
+    const own = rounds
+      .filter(({ sessionId }) => sessionId === id)
+      .sort((a, b) => a.number - b.number);
+    const ownShoes = shoes.filter(({ sessionId }) => sessionId === id);
+    const theirShoes = own.map(
+      ({ shoeId }) => ownShoes.find((shoe) => shoe.id === shoeId).index,
+    );
+    expect(own.map(({ number }) => number)).toEqual(own.map((_, at) => at + 1));
+    expect(ascending(ownShoes.map(({ index }) => index))).toEqual(
+      ownShoes.map((_, at) => at + 1),
+    );
+    expect(theirShoes).toEqual(ascending(theirShoes));
   }
 }
 
@@ -258,9 +272,11 @@ test("counts, money, credits and the disk stay sound through any sequence of act
 
         const after = await readAll(phone);
         expect(phone.state().status.savingFails).toBe(false);
+        expect(phone.state().status.loss).toBeNull();
         expectMemoryStored(phone, after);
         expectCountsSound(phone, after);
         expectMoneySound(after);
+        expectNumberedInOrder(after);
 
         const gained = creditsIn(after) - creditsIn(before);
         expect([0, 1, 2, 3]).toContain(creditsIn(after));
@@ -332,6 +348,6 @@ test("undo retraces every step exactly, across restarts", () =>
         expect(phone.undo()).toBeUndefined();
         expectSame(await phone.stored(), before);
       }
-      expect(selectUndoable(phone.state(), OPEN_ROUND)).toBeUndefined();
+      expect(phone.steps()).toBe(0);
     },
   ));

@@ -1,6 +1,5 @@
 import { continueAsGuest } from "@/state/profile/thunks";
 import { closeSession } from "@/state/session/thunks";
-import { splitHand } from "@/state/table/handThunks";
 import { OPEN_ROUND } from "@/state/table/roundView";
 import { shuffleAfterRound, startShoeAt } from "@/state/table/shoeThunks";
 import { MIGRATIONS } from "@/storage/migrations";
@@ -23,7 +22,7 @@ async function midRound() {
 describe("killed at any statement of a write", () => {
   test.each([
     ["a card", (phone) => phone.deal("me", "5")],
-    ["a split", (phone) => phone.run(splitHand(OPEN_ROUND))],
+    ["a split", (phone) => phone.move("split")],
     ["a win", (phone) => phone.finish("win")],
     ["a new shoe", (phone) => phone.run(startShoeAt(OPEN_ROUND))],
     ["an undo", (phone) => phone.undo()],

@@ -1,44 +1,87 @@
 import type { Rank } from "../ranks";
-import type { TableRules } from "../strategy/tableRules";
-import { pairOf, totalOf } from "../totals";
+import type { Spot } from "../strategy/advice";
+import type { Money } from "./payout";
+import type { RowName } from "./rows";
+import type { Card, Deal, Hand, Wager } from "./types";
 
-export const MOST_HANDS = 4;
+export const BOX_COUNTS = [1, 2, 3] as const;
 
-export type Hand = { cards: readonly Rank[]; doubled: boolean };
+export const emptyHand = (box: number): Hand => ({
+  box,
+  splitCard: null,
+  doubledAfter: null,
+  outcome: null,
+  playedPlain: false,
+});
 
-/**
- * Every hand of split aces holds an ace. Asking all of them keeps the answer
- * right when a correction has changed the order of one hand's cards.
- */
-export function areSplitAces(hands: readonly Hand[]): boolean {
-  return (
-    hands.length > 1 &&
-    hands.some(({ cards }) => cards[0] === "A") &&
-    hands.every(({ cards }) => cards.length === 0 || cards.includes("A"))
+export const betsOf = ({ stake, boxes }: Wager): Money[] =>
+  Array(boxes).fill(stake);
+
+export const emptyDeal = (bets: readonly Money[]): Deal => ({
+  cards: [],
+  hands: bets.map((_, box) => emptyHand(box)),
+  bets,
+  insurance: "none",
+  extra: 0,
+  pick: null,
+  heldMoves: [],
+  oneDeal: false,
+});
+
+export const ranksOf = (cards: readonly Card[]): Rank[] =>
+  cards.map(({ rank }) => rank);
+
+export const cardsIn = ({ cards }: Deal, row: RowName) =>
+  cards.filter((card) => card.row === row);
+
+export const cardsOfHand = ({ cards }: Deal, index: number) =>
+  cards.filter(({ row, handIndex }) => row === "me" && handIndex === index);
+
+export const upcardOf = ({ cards }: Deal) =>
+  cards.find(({ row }) => row === "dealer")?.rank;
+
+export const myNewestCard = (deal: Deal) => cardsIn(deal, "me").at(-1);
+
+export const myNewestSeq = (deal: Deal) => myNewestCard(deal)?.seq ?? 0;
+
+export function handAt({ hands }: Deal, index: number): Hand {
+  const hand = hands[index];
+  if (!hand) throw new RangeError(`There is no hand ${index + 1}`);
+  return hand;
+}
+
+export function spotOf(deal: Deal, index: number): Spot {
+  const { box, doubledAfter, splitCard } = handAt(deal, index);
+  const cards = ranksOf(cardsOfHand(deal, index));
+  return {
+    cards,
+    doubled: doubledAfter !== null,
+    splitAce: splitCard?.rank === "A" && cards.includes("A"),
+    handsInBox: deal.hands.filter((hand) => hand.box === box).length,
+    upcard: upcardOf(deal),
+  };
+}
+
+/** The hands of every box that has a card. */
+export function playedHands(deal: Deal): number[] {
+  const boxes = cardsIn(deal, "me").map(
+    ({ handIndex }) => handAt(deal, handIndex).box,
+  );
+  return [...deal.hands.keys()].filter((index) =>
+    boxes.includes(handAt(deal, index).box),
   );
 }
 
-/** Whether a split can be recorded, whatever the table's rules say. */
-export function canRecordSplit(hand: Hand, handCount: number): boolean {
-  return handCount < MOST_HANDS && pairOf(hand.cards) !== null;
-}
+export const isShort = ({ cards, doubled }: Spot) =>
+  cards.length < (doubled ? 3 : 2);
 
-function takesCards(hand: Hand, hands: readonly Hand[], rules: TableRules) {
-  const { cards, doubled } = hand;
-  if (totalOf(cards).best >= 21) return false;
-  if (doubled) return cards.length < 3;
-  if (cards.length < 2 || !areSplitAces(hands)) return true;
-  return rules.rsa && hands.length < rules.maxHands && pairOf(cards) !== null;
-}
-
-/** The hand to show next: this one, unless it is done and a later one is not. */
-export function handToPlay(
-  hands: readonly Hand[],
-  current: number,
-  rules: TableRules,
-): number {
-  const next = hands.findIndex(
-    (hand, index) => index >= current && takesCards(hand, hands, rules),
-  );
-  return next === -1 ? current : next;
-}
+export const withHand = (
+  deal: Deal,
+  index: number,
+  fields: Partial<Hand>,
+): Deal => ({
+  ...deal,
+  hands: deal.hands.map((hand, at) =>
+    at === index ? { ...hand, ...fields } : hand,
+  ),
+});

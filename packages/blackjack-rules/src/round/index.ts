@@ -1,11 +1,42 @@
+export { areBetsClosed, placeBets, withRecentStake } from "./boxes";
+export { controlsOf } from "./controls";
 export { creditsAfter, FULL_CREDITS } from "./credits";
 export {
-  areSplitAces,
-  canRecordSplit,
-  type Hand,
-  handToPlay,
-  MOST_HANDS,
+  type Ending,
+  endingAs,
+  endingByCards,
+  endingOf,
+  hasPlayersOutcome,
+  setOutcome,
+  unresolvedEnding,
+} from "./endings";
+export {
+  BOX_COUNTS,
+  betsOf,
+  cardsIn,
+  cardsOfHand,
+  emptyDeal,
+  emptyHand,
+  ranksOf,
+  spotOf,
 } from "./hands";
+export {
+  canSplitLate,
+  changeRank,
+  moveCard,
+  removeCard,
+  splitLate,
+} from "./mends";
+export {
+  canInsure,
+  insuranceOf,
+  outcomesOpenTo,
+  type Terms,
+  termsOf,
+  toggleInsurance,
+  underTerms,
+} from "./outcomes";
+export { dealBefore, dealBegunEarly, dealFrom } from "./parting";
 export {
   isWin,
   MAX_STAKE,
@@ -16,11 +47,27 @@ export {
   RESULTS,
   type Result,
 } from "./payout";
-export { type ResultName, type Rows, resultNameOf, rowsOf } from "./rows";
+export { addCard, makeMove, markDouble } from "./play";
 export {
-  HAND_OUTCOMES,
-  type HandOutcome,
-  netOf,
-  outcomesOf,
-  renetted,
-} from "./settle";
+  type CardPlace,
+  type ResultName,
+  ROWS,
+  type RowName,
+  type Rows,
+  resultNameOf,
+  rowsOf,
+} from "./rows";
+export { selectedHand } from "./selection";
+export { type SessionTotals, totalsAfter } from "./sessionTotals";
+export { type SettledHand, type Settlement, settle } from "./settle";
+export { unsplitHand } from "./splits";
+export { answer, type Question, type Standing, standingOf } from "./standing";
+export type {
+  Card,
+  Deal,
+  Hand,
+  Insurance,
+  Move,
+  Outcome,
+  Wager,
+} from "./types";

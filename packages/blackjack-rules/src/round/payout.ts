@@ -26,7 +26,8 @@ export function payoutOf(
   bjPayout: TableRules["bjPayout"],
 ): Money | null {
   if (result === "unresolved") return null;
-  return (stake * TENTHS[result === "blackjack" ? bjPayout : result]) / 10;
+  // Adding zero turns the -0 of nothing lost into 0.
+  return (stake * TENTHS[result === "blackjack" ? bjPayout : result]) / 10 + 0;
 }
 
 export function isWin(result: Result | null): boolean {

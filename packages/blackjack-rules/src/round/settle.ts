@@ -1,78 +1,114 @@
-import type { Rank } from "../ranks";
-import type { TableRules } from "../strategy/tableRules";
-import { isTwoCard21, totalOf } from "../totals";
-import type { Hand } from "./hands";
-import { MONEY_UNIT, type Money, type Result } from "./payout";
+import type { KnownRules } from "../strategy/tableRules";
+import { handAt, playedHands } from "./hands";
+import {
+  insuranceOf,
+  outcomeByCards,
+  outcomeByPlayer,
+  takesOneBetABox,
+} from "./outcomes";
+import { type Money, payoutOf, type Result } from "./payout";
+import { secondDealStart } from "./progress";
+import type { Deal, Insurance, Outcome } from "./types";
 
-export const HAND_OUTCOMES = ["win", "push", "loss"] as const;
-export type HandOutcome = (typeof HAND_OUTCOMES)[number] | "blackjack";
+/** The spec's three figures. They always satisfy its formula. */
+export type Figures = { result: Result; stake: Money; payout: Money | null };
 
-const CENT = MONEY_UNIT / 100;
-
-const DIRECTION: Record<HandOutcome, number> = {
-  win: 1,
-  blackjack: 1,
-  push: 0,
-  loss: -1,
+export type SettledHand = {
+  index: number;
+  box: number;
+  bet: Money;
+  /** What the outcome applies to. */
+  stake: Money;
+  outcome: Outcome | null;
+  amount: Money | null;
 };
 
-function dealerHasFinished(dealer: readonly Rank[], { h17 }: TableRules) {
-  const { best, soft } = totalOf(dealer);
-  return best > 17 || (best === 17 && !(soft && h17));
+export type Settlement = Figures & {
+  hands: SettledHand[];
+  /** Zero when none was taken, and null while it is undecided. */
+  insurance: Money | null;
+};
+
+/** Insurance costs half of the bets and pays 2 to 1. */
+const INSURANCE_IN_BETS: Record<Insurance, number | null> = {
+  none: 0,
+  taken: null,
+  won: 1,
+  lost: -0.5,
+};
+
+const sum = (amounts: readonly Money[]) =>
+  amounts.reduce((total, amount) => total + amount, 0);
+
+/** With no cards of mine there is one hand, at the stake. */
+export function handsToSettle(deal: Deal): number[] {
+  const played = playedHands(deal);
+  return played.length > 0 ? played : [0];
 }
 
-/** Each hand's outcome, or null where the recorded cards don't decide it. */
-export function outcomesOf(
-  hands: readonly Hand[],
-  dealer: readonly Rank[],
-  rules: TableRules,
-): (HandOutcome | null)[] {
-  const theirs = totalOf(dealer).best;
-  return hands.map(({ cards, doubled }) => {
-    const mine = totalOf(cards).best;
-    if (mine > 21) return "loss";
-    if (cards.length < (doubled ? 3 : 2)) return null;
-    const natural = hands.length === 1 && isTwoCard21(cards);
-    if (isTwoCard21(dealer)) return natural ? "push" : "loss";
-    if (natural) {
-      const couldTie =
-        dealer.length === 0 || (dealer.length === 1 && theirs >= 10);
-      return couldTie ? null : "blackjack";
+function wagerOn(deal: Deal, index: number) {
+  const { box, doubledAfter } = handAt(deal, index);
+  const bet = deal.bets[box] ?? 0;
+  return { index, box, bet, stake: doubledAfter === null ? bet : 2 * bet };
+}
+
+function settleHands(deal: Deal, rules: KnownRules): SettledHand[] {
+  const mixed = !!secondDealStart(deal, rules);
+  const oneBetABox = takesOneBetABox(deal, rules);
+  const boxesTaken = new Set<number>();
+  return handsToSettle(deal).map((index) => {
+    const wager = wagerOn(deal, index);
+    const outcome =
+      outcomeByPlayer(deal, index) ??
+      (mixed ? null : outcomeByCards(deal, index, rules));
+    if (oneBetABox && outcome === "loss") {
+      wager.stake = boxesTaken.has(wager.box) ? 0 : wager.bet;
+      boxesTaken.add(wager.box);
     }
-    if (!dealerHasFinished(dealer, rules)) return null;
-    if (theirs > 21 || mine > theirs) return "win";
-    return mine === theirs ? "push" : "loss";
+    return {
+      ...wager,
+      outcome,
+      amount: outcome && payoutOf(outcome, wager.stake, rules.bjPayout),
+    };
   });
 }
 
-const stakesOn = ({ doubled }: Hand) => (doubled ? 2 : 1);
+/** An unresolved round's stake is all that was bet on its hands. */
+export const unresolvedFigures = (deal: Deal): Figures => ({
+  result: "unresolved",
+  stake: sum(handsToSettle(deal).map((index) => wagerOn(deal, index).stake)),
+  payout: null,
+});
 
-const stakedOn = (hands: readonly Hand[]) =>
-  hands.reduce((sum, hand) => sum + stakesOn(hand), 0);
-
-/**
- * Nets the hands into one result and a multiple of the first stake. While a
- * hand is undecided there is no result, and the multiple is all that was staked.
- */
-export function netOf(
-  hands: readonly Hand[],
-  outcomes: readonly (HandOutcome | null)[],
-): { result: Result | null; stakes: number } {
-  if (outcomes.includes(null)) return { result: null, stakes: stakedOn(hands) };
-  if (outcomes[0] === "blackjack") return { result: "blackjack", stakes: 1 };
-  const net = hands.reduce(
-    (sum, hand, index) =>
-      sum + stakesOn(hand) * DIRECTION[outcomes[index] ?? "push"],
-    0,
-  );
-  if (net === 0) return { result: "push", stakes: 1 };
-  return { result: net > 0 ? "win" : "loss", stakes: Math.abs(net) };
+function netted(payout: Money, firstBet: Money): Figures {
+  if (payout === 0) return { result: "push", stake: firstBet, payout };
+  return {
+    result: payout > 0 ? "win" : "loss",
+    stake: Math.abs(payout),
+    payout,
+  };
 }
 
-/**
- * Turns an amount that is `from` first stakes into `to` of them.
- * One that doesn't divide into whole cents tells no first stake, and stays.
- */
-export function renetted(amount: Money, from: number, to: number): Money {
-  return amount % (from * CENT) === 0 ? (amount / from) * to : amount;
+/** Every amount of a round, and the one result that they come to. It is unresolved while any part is undecided. */
+export function settle(deal: Deal, rules: KnownRules): Settlement {
+  const hands = settleHands(deal, rules);
+  const boxBets = [
+    ...new Map(hands.map(({ box, bet }) => [box, bet])).values(),
+  ];
+  const insured = INSURANCE_IN_BETS[insuranceOf(deal)];
+  const insurance = insured === null ? null : insured * sum(boxBets);
+  const amounts = [...hands.map(({ amount }) => amount), insurance, deal.extra];
+  const [first] = hands;
+  const parts = { hands, insurance };
+
+  if (!first?.outcome || !amounts.every((amount) => amount !== null))
+    return { ...parts, ...unresolvedFigures(deal) };
+  if (hands.length > 1 || insurance !== 0 || deal.extra !== 0)
+    return { ...parts, ...netted(sum(amounts), first.bet) };
+  return {
+    ...parts,
+    result: first.outcome,
+    stake: first.stake,
+    payout: first.amount,
+  };
 }

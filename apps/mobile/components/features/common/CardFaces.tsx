@@ -1,9 +1,16 @@
 import { Direction } from "@/components/ui/Direction";
 import { Txt } from "@/components/ui/Txt";
+import { RADIUS } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
 
 /** Ranks as small cards, since as plain text "10 5" reads as 105 and a total looks like one more card. */
-export function CardFaces({ ranks }: { ranks: readonly string[] }) {
+export function CardFaces({
+  ranks,
+  large,
+}: {
+  ranks: readonly string[];
+  large?: boolean;
+}) {
   const styles = useStyles();
   return (
     <Direction dir="ltr" style={styles.faces}>
@@ -11,11 +18,11 @@ export function CardFaces({ ranks }: { ranks: readonly string[] }) {
         <Txt
           // biome-ignore lint/suspicious/noArrayIndexKey: a rank has only its place
           key={place}
-          variant="fineStrong"
+          variant={large ? "strong" : "fineStrong"}
           ink="cardInk"
           figure
           centered
-          style={styles.face}
+          style={[styles.face, large && styles.large]}
         >
           {rank}
         </Txt>
@@ -32,6 +39,7 @@ const useStyles = themed((skin) => ({
     justifyContent: skin.rightToLeft ? "flex-end" : "flex-start",
     gap: 2,
   },
+  large: { minWidth: 25, paddingTop: 6, borderRadius: RADIUS.card },
   face: {
     top: 0,
     minWidth: 17,

@@ -1,8 +1,7 @@
-import type { Money, Play, Result } from "@blackjack/rules";
-import type { RowName } from "@/storage/schema";
-import type { ToneName } from "@/theme/tokens";
+import type { Money, Play, ResultName } from "@blackjack/rules";
+import type { LitTone, ToneName } from "@/theme/tokens";
 
-export const PLAY_TONES: Record<Play, ToneName> = {
+export const PLAY_TONES: Record<Play, LitTone> = {
   hit: "green",
   stand: "blue",
   double: "gold",
@@ -10,19 +9,14 @@ export const PLAY_TONES: Record<Play, ToneName> = {
   surrender: "red",
 };
 
-export const RESULT_TONES: Record<Result, ToneName> = {
+export const RESULT_TONES: Record<ResultName, ToneName> = {
   win: "green",
   blackjack: "green",
   loss: "red",
-  push: "blue",
+  push: "neutral",
+  satOut: "neutral",
   surrender: "red",
   unresolved: "gold",
-};
-
-export const ROW_TONES: Record<RowName, ToneName> = {
-  dealer: "gold",
-  me: "blue",
-  others: "plum",
 };
 
 export function toneOfChange(amount: Money): ToneName {

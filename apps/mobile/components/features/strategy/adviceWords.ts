@@ -123,10 +123,3 @@ export function wholeReason(
   );
   return paragraph([...lead, cause, ...others]);
 }
-
-export const fullReason: (
-  t: TFunction,
-  advice: Advice,
-  rules: KnownRules,
-  unconfirmed: unknown,
-) => string = briefReason;

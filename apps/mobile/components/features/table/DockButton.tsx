@@ -3,7 +3,7 @@ import { useButtonStyles } from "@/components/ui/Button";
 import { useTints } from "@/components/ui/Panel";
 import { Txt } from "@/components/ui/Txt";
 import { Touch, type TouchProps } from "@/components/ui/tap/Touch";
-import { RADIUS } from "@/theme/tokens";
+import { RADIUS, TARGET } from "@/theme/tokens";
 import { useCrowded } from "@/theme/useTextScale";
 
 /** Crowded buttons go two to a line. */
@@ -18,28 +18,27 @@ export function useDockShare(share: number) {
 export function DockButton({
   label,
   share,
-  look = "soft",
+  look = "plain",
   ...rest
 }: TouchProps & {
   label: string;
   share: number;
-  look?: "main" | "soft" | "marked";
+  look?: "main" | "plain" | "marked";
 }) {
   const buttons = useButtonStyles();
   const tints = useTints();
   const { fill, ink } = {
-    main: { fill: buttons.main, ink: "onMain" as const },
-    soft: { fill: buttons.soft, ink: "neutral" as const },
+    main: { fill: [buttons.soft, buttons.outlined], ink: "neutral" as const },
+    plain: { fill: buttons.outlined, ink: "neutral" as const },
     marked: { fill: tints.gold, ink: "gold" as const },
   }[look];
   const width = useDockShare(share);
   return (
     <Touch {...rest} style={[dockStyles.button, fill, width]}>
       <Txt
-        variant={look === "main" ? "strong" : "fineStrong"}
+        variant={look === "main" ? "smallStrong" : "fineStrong"}
         ink={ink}
         centered
-        style={look === "main" && dockStyles.tight}
       >
         {label}
       </Txt>
@@ -49,10 +48,9 @@ export function DockButton({
 
 export const dockStyles = StyleSheet.create({
   button: {
-    minHeight: 46,
-    paddingHorizontal: 2,
+    minHeight: TARGET,
+    paddingHorizontal: 5,
     justifyContent: "center",
-    borderRadius: RADIUS.panel - 2,
+    borderRadius: RADIUS.panel,
   },
-  tight: { lineHeight: 18, paddingHorizontal: 4 },
 });

@@ -1,12 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Page } from "@/components/layout/Page";
-import { AdvicePanel } from "./AdvicePanel";
+import { useAppDispatch } from "@/state/hooks";
+import { recordCard } from "@/state/table/cardThunks";
+import { OPEN_ROUND } from "@/state/table/roundView";
 import { Board } from "./Board";
-import { BustPanel } from "./BustPanel";
 import { DockButton } from "./DockButton";
-import { RoundResult } from "./RoundResult";
+import { Panels } from "./panel/Panels";
+import { RefusalPanel } from "./panel/RefusalPanel";
 import { useRound } from "./roundContext";
+import type { OnKey } from "./rows/Keypad";
 import {
   type OpenSheet,
   type TableLinks,
@@ -14,55 +17,45 @@ import {
 } from "./sheets/TableSheet";
 import { TableHeader } from "./TableHeader";
 import { UndoButton } from "./UndoButton";
+import { useRefusedCards } from "./useRefusedCards";
 import { useScreenAwake } from "./useScreenAwake";
+import { Wager } from "./Wager";
 
-type Parts = { links: TableLinks; open: (sheet: OpenSheet) => void };
-
-/** The last round's result stays where the advice was until the next card. */
-function Panels({ links, open, sample }: Parts & { sample: boolean }) {
-  const finished = useRound(({ cards, previous }) =>
-    cards.length === 0 ? previous : undefined,
-  );
-  return (
-    <>
-      {finished ? (
-        <RoundResult
-          round={finished}
-          onPress={() => links.round(finished.id)}
-        />
-      ) : (
-        <AdvicePanel onPress={() => open({ kind: "chart" })} />
-      )}
-      <BustPanel sample={sample} onUnlock={links.paywall} />
-    </>
-  );
-}
-
-function Buttons({ open }: Pick<Parts, "open">) {
+function Buttons({
+  open,
+  onNewShoe,
+}: {
+  open: (sheet: OpenSheet) => void;
+  onNewShoe: () => void;
+}) {
   const { t } = useTranslation();
-  const shuffleAfter = useRound(({ round }) => round.shuffleAfter);
+  const { roundId, shuffleNext } = useRound(({ round }) => ({
+    roundId: round.id,
+    shuffleNext: round.shuffleAfter,
+  }));
   return (
     <>
-      <UndoButton onBlocked={(win) => open({ kind: "blocked", win })} />
+      <UndoButton open={open} />
       <DockButton
         testID="finish-round"
+        anchor="finishRound"
         look="main"
-        share={7}
+        share={5.6}
         label={t("table.finish")}
-        onPress={() => open({ kind: "result" })}
+        onPress={() => open({ kind: "result", roundId })}
       />
       <DockButton
         testID="new-shoe"
-        look={shuffleAfter ? "marked" : "soft"}
-        share={3.6}
-        label={t(shuffleAfter ? "table.shuffleNext" : "table.newShoe")}
-        onPress={() => open({ kind: "newShoe" })}
+        look={shuffleNext ? "marked" : "plain"}
+        share={4.2}
+        label={t(shuffleNext ? "table.shuffleNext" : "table.newShoe")}
+        onPress={onNewShoe}
       />
       <DockButton
         testID="end-session"
-        share={3.6}
+        share={4.2}
         label={t("table.end")}
-        onPress={() => open({ kind: "end" })}
+        onPress={() => open({ kind: "end", roundId })}
       />
     </>
   );
@@ -72,12 +65,25 @@ function Buttons({ open }: Pick<Parts, "open">) {
 export function Table({
   links,
   sample = false,
+  heightTaken,
 }: {
   links: TableLinks;
   sample?: boolean;
+  heightTaken?: number;
 }) {
+  const dispatch = useAppDispatch();
   const [sheet, open] = useState<OpenSheet | null>(null);
+  const { refused, refuse, dismiss } = useRefusedCards();
+  const lastRefused = refused.at(-1);
+  const openNewShoe = () => open({ kind: "newShoe", refused });
   useScreenAwake();
+
+  const record: OnKey = (row, rank) => {
+    const refusal = dispatch(recordCard(OPEN_ROUND, row, rank));
+    if (refusal) refuse({ row, rank });
+    return !refusal;
+  };
+
   return (
     <Page
       sheet={sheet && <TableSheet sheet={sheet} open={open} links={links} />}
@@ -90,9 +96,23 @@ export function Table({
         onNotSaved={() => open({ kind: "notSaved" })}
       />
       <Board
+        heightTaken={heightTaken}
+        onKey={record}
         onCard={(card) => open({ kind: "card", card })}
-        panels={<Panels links={links} open={open} sample={sample} />}
-        dock={<Buttons open={open} />}
+        onFelt={<Wager onStake={() => open({ kind: "stake" })} />}
+        panels={
+          lastRefused ? (
+            <RefusalPanel
+              rank={lastRefused.rank}
+              onShuffle={openNewShoe}
+              onDismiss={dismiss}
+              onChart={() => open({ kind: "chart" })}
+            />
+          ) : (
+            <Panels links={links} open={open} sample={sample} />
+          )
+        }
+        dock={<Buttons open={open} onNewShoe={openNewShoe} />}
       />
     </Page>
   );

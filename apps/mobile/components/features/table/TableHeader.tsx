@@ -2,13 +2,16 @@ import { shoeSize, unconfirmedIn } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { TopBar } from "@/components/layout/TopBar";
+import { Icon } from "@/components/ui/Icon";
 import { Tag } from "@/components/ui/Tag";
 import { Txt } from "@/components/ui/Txt";
 import { Touch, type TouchProps } from "@/components/ui/tap/Touch";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useAppSelector } from "@/state/hooks";
 import { SPACE, TARGET, type ToneName } from "@/theme/tokens";
+import { useSkin } from "@/theme/useSkin";
 import { useCrowded } from "@/theme/useTextScale";
-import { useRound, useTally } from "./roundContext";
+import { useRound } from "./roundContext";
 
 function Chip({
   label,
@@ -25,7 +28,7 @@ function Chip({
 
 function CardsSeen() {
   const { t } = useTranslation();
-  const counts = useTally(({ seen, shoe }) => ({
+  const counts = useRound(({ seen, shoe }) => ({
     seen: seen.length,
     total: shoeSize(shoe.decks),
   }));
@@ -33,6 +36,23 @@ function CardsSeen() {
     <Txt testID="cards-seen" variant="fine" ink="muted" numberOfLines={1}>
       {t("table.seen", counts)}
     </Txt>
+  );
+}
+
+function ShoeProgress() {
+  const { border, tones } = useSkin();
+  const share = useRound(
+    ({ seen, shoe }) => seen.length / shoeSize(shoe.decks),
+  );
+  return (
+    <View style={[styles.track, { backgroundColor: border }]}>
+      <View
+        style={[
+          styles.dealt,
+          { width: `${share * 100}%`, backgroundColor: tones.purple.ink },
+        ]}
+      />
+    </View>
   );
 }
 
@@ -53,9 +73,10 @@ export function TableHeader({
   const savingFails = useAppSelector((state) => state.status.savingFails);
   const { count, incomplete, unconfirmed } = useRound((view) => ({
     count: view.session.roundCount,
-    incomplete: view.incomplete,
+    incomplete: view.gaps.length > 0,
     unconfirmed: unconfirmedIn(view.rules).length > 0,
   }));
+  useAnnouncement(savingFails ? t("storage.notSaved") : undefined);
   const stacked = useCrowded();
   const place = stacked ? styles.below : styles.beside;
   const chips = (
@@ -73,6 +94,7 @@ export function TableHeader({
         <Chip
           style={place}
           testID="shoe-badge"
+          anchor="shoeBadge"
           label={t(incomplete ? "table.incomplete" : "table.noGaps")}
           tone={incomplete ? "gold" : "green"}
           onPress={onShoe}
@@ -96,27 +118,47 @@ export function TableHeader({
           onPress={onRounds}
           style={styles.progress}
         >
-          <Txt testID="rounds-recorded" variant="smallStrong" numberOfLines={1}>
-            {t("common.rounds", { count })}
-          </Txt>
+          <View style={styles.count}>
+            <Txt
+              testID="rounds-recorded"
+              variant="smallStrong"
+              numberOfLines={1}
+              style={styles.shrinking}
+            >
+              {t("common.rounds", { count })}
+            </Txt>
+            <Icon name="chevron-down" size={16} />
+          </View>
           <CardsSeen />
         </Touch>
         {!stacked && chips}
       </TopBar>
       {stacked && <View style={styles.chips}>{chips}</View>}
+      <ShoeProgress />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   progress: { flex: 1, minHeight: TARGET, justifyContent: "center" },
+  count: { flexDirection: "row", alignItems: "center", gap: 2 },
+  shrinking: { flexShrink: 1 },
+  track: {
+    height: 3,
+    marginTop: -3,
+    marginBottom: 3,
+    marginHorizontal: SPACE.s,
+    borderRadius: 2,
+    pointerEvents: "none",
+  },
+  dealt: { height: 3, borderRadius: 2 },
   chip: {
     minWidth: TARGET,
     minHeight: TARGET,
     marginStart: SPACE.xs,
     justifyContent: "center",
   },
-  beside: { maxWidth: "29%" },
+  beside: { maxWidth: "33%" },
   below: { flexGrow: 1, flexShrink: 1 },
   chips: { flexDirection: "row", paddingEnd: SPACE.xs },
 });

@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useButtonStyles } from "@/components/ui/Button";
@@ -6,13 +7,18 @@ import { toast } from "@/components/ui/Toasts";
 import { Txt } from "@/components/ui/Txt";
 import { QuickTap } from "@/components/ui/tap/QuickTap";
 import { useAppSelector, useAppStore } from "@/state/hooks";
-import { useSelectorAfterPaint } from "@/state/StoreProvider";
-import { OPEN_ROUND, selectRoundView } from "@/state/table/roundView";
-import { selectUndoable, undo } from "@/state/undo/steps";
+import type { State } from "@/state/makeStore";
+import { selectLastStep } from "@/state/session/selectors";
+import {
+  OPEN_ROUND,
+  selectHasRound,
+  selectRoundView,
+} from "@/state/table/roundView";
+import { undo, undoAsUnresolved } from "@/state/undo/thunks";
 import type { UndoAction } from "@/storage/schema";
 import { dockStyles, useDockShare } from "./DockButton";
-import { useRoundId } from "./roundContext";
-import type { BlockedWin } from "./sheets/BlockedWinSheet";
+import { useRound, useRoundId } from "./roundContext";
+import type { OpenSheet } from "./sheets/TableSheet";
 
 function stepText(
   t: TFunction,
@@ -25,65 +31,84 @@ function stepText(
   });
 }
 
-function StepLine({ text, testID }: { text: string; testID?: string }) {
+/** The Table reaches every step. An editor reaches its round's corrections, and all that was done since it opened. */
+function useUndoable(sessionId: string) {
+  const roundId = useRoundId();
+  const store = useAppStore();
+  const [seqAtOpening] = useState(
+    () => selectLastStep(store.getState(), sessionId)?.seq ?? 0,
+  );
+  return (state: State) => {
+    const step = selectLastStep(state, sessionId);
+    if (!step || roundId === OPEN_ROUND) return step;
+    if (
+      step.payload.finished &&
+      (step.payload.roundId === roundId || step.seq > seqAtOpening)
+    )
+      return step;
+  };
+}
+
+function NextStep({
+  selectStep,
+}: {
+  selectStep: (state: State) => UndoAction | undefined;
+}) {
+  const { t } = useTranslation();
+  const roundId = useRoundId();
+  const step = useAppSelector(selectStep);
+  if (!step) return null;
+  const { finished, roundNumber } = step.payload;
+  // These two name their round already.
+  const elsewhere =
+    roundId === OPEN_ROUND &&
+    finished &&
+    step.type !== "correctRound" &&
+    step.type !== "removeRound";
   return (
     <Txt
-      testID={testID}
+      testID="undo-step"
       variant="fine"
       ink="muted"
       centered
-      numberOfLines={1}
+      numberOfLines={elsewhere ? 2 : 1}
       style={styles.step}
     >
-      {text}
+      {(elsewhere ? `${t("common.round", { number: roundNumber })}\n` : "") +
+        stepText(t, step)}
     </Txt>
   );
 }
 
-function NextStep() {
-  const { t } = useTranslation();
-  const roundId = useRoundId();
-  const step = useSelectorAfterPaint((state) => selectUndoable(state, roundId));
-  if (!step) return null;
-  const { result, roundNumber } = step.payload;
-  // A corrected result names its round already.
-  const elsewhere =
-    roundId === OPEN_ROUND && result !== null && step.type !== "correctRound";
-  return (
-    <>
-      {elsewhere && (
-        <StepLine text={`${t("common.round", { number: roundNumber })} `} />
-      )}
-      <StepLine testID="undo-step" text={stepText(t, step)} />
-    </>
-  );
-}
-
-export function UndoButton({
-  onBlocked,
-}: {
-  onBlocked: (win: BlockedWin) => void;
-}) {
+export function UndoButton({ open }: { open: (sheet: OpenSheet) => void }) {
   const { t } = useTranslation();
   const buttons = useButtonStyles();
   const width = useDockShare(5);
   const store = useAppStore();
   const roundId = useRoundId();
-  const possible = useAppSelector((state) => !!selectUndoable(state, roundId));
+  const sessionId = useRound(({ session }) => session.id);
+  const selectStep = useUndoable(sessionId);
+  const possible = useAppSelector((state) => !!selectStep(state));
 
   function undoStep() {
-    const state = store.getState();
-    const step = selectUndoable(state, roundId);
+    const step = selectStep(store.getState());
     if (!step) return;
-    const { round } = selectRoundView(state, step.payload.roundId);
-    const { result, roundNumber } = step.payload;
-    const refused = store.dispatch(undo(roundId));
-    if (refused && result)
-      return onBlocked({ roundId: round.id, stake: round.stake, result });
+    if (store.dispatch(undo(sessionId)))
+      return open({
+        kind: "blocked",
+        asUnresolved: undoAsUnresolved(sessionId),
+      });
+    const state = store.getState();
     // A change to a round that isn't on the screen would otherwise go unseen.
-    if (round.id !== selectRoundView(store.getState(), roundId).round.id)
+    if (
+      !selectHasRound(state, roundId) ||
+      selectRoundView(state, roundId).round.id !== step.payload.roundId
+    )
       toast(
-        t("undo.inRound", { number: roundNumber, step: stepText(t, step) }),
+        t("undo.inRound", {
+          number: step.payload.roundNumber,
+          step: stepText(t, step),
+        }),
         "neutral",
       );
   }
@@ -99,7 +124,7 @@ export function UndoButton({
       <Txt variant="smallStrong" centered style={styles.title}>
         {`${t("undo.button")} `}
       </Txt>
-      <NextStep />
+      <NextStep selectStep={selectStep} />
     </QuickTap>
   );
 }
@@ -107,5 +132,5 @@ export function UndoButton({
 // Leaves room for two lines below, since a taller button would move the keys.
 const styles = StyleSheet.create({
   title: { lineHeight: 15 },
-  step: { top: 0 },
+  step: { top: 0, lineHeight: 13 },
 });

@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 import { toast } from "@/components/ui/Toasts";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
-import { useSelectorAfterPaint } from "@/state/StoreProvider";
+import type { Attempt } from "@/state/records/commit";
 import {
   OPEN_ROUND,
   type RoundView,
   selectRoundView,
 } from "@/state/table/roundView";
-import type { Attempt } from "@/state/undo/steps";
 
 /** The round that the three rows show: the open one, or a finished one being corrected. */
 export const RoundContext = createContext(OPEN_ROUND);
@@ -20,15 +19,6 @@ export const useRoundId = () => useContext(RoundContext);
 export function useRound<T>(pick: (view: RoundView) => T): T {
   const roundId = useRoundId();
   return useAppSelector(
-    (state) => pick(selectRoundView(state, roundId)),
-    shallowEqual,
-  );
-}
-
-/** The same for a tally, which waits until the card and the advice are painted. */
-export function useTally<T>(pick: (view: RoundView) => T): T {
-  const roundId = useRoundId();
-  return useSelectorAfterPaint(
     (state) => pick(selectRoundView(state, roundId)),
     shallowEqual,
   );

@@ -3,63 +3,78 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
-import { Line } from "@/components/ui/Panel";
-import { Label, Txt } from "@/components/ui/Txt";
-import { PAGE_WIDTH, RADIUS, SPACE, TARGET } from "@/theme/tokens";
+import { Line, layout } from "@/components/ui/Panel";
+import { Txt } from "@/components/ui/Txt";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
+import { PAGE_WIDTH, SPACE, TARGET } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
-import { LESSONS, type Lesson } from "./script";
+import { LESSONS, type LessonStep } from "./script";
 
-/** The card lies over the dealer's keys or over the last row, whichever the step doesn't use. */
-function placeOf({ tap = "" }: Lesson): "top" | "dealerKeys" | "bottom" {
-  if (tap.startsWith("result-")) return "top";
-  return tap === "finish-round" || tap.startsWith("key-others")
-    ? "dealerKeys"
-    : "bottom";
-}
+export const COACH_HEIGHT = 116;
 
-const BELOW_DEALER_CARDS = 92;
-
+/** Stands under the Table, so that it never covers the control that it speaks of. */
 export function Coach({
-  lesson,
-  index,
+  step,
+  last,
   onNext,
   onExit,
 }: {
-  lesson: Lesson;
-  index: number;
+  step: LessonStep;
+  last: boolean;
   onNext: () => void;
   onExit: () => void;
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  const position = {
-    top: { top: top + SPACE.xs },
-    dealerKeys: { top: top + BELOW_DEALER_CARDS },
-    bottom: { bottom: bottom + SPACE.xs },
-  }[placeOf(lesson)];
-  const last = index === LESSONS.length - 1;
+  const { bottom } = useSafeAreaInsets();
+  const text = t(`tutorial.step.${step.text}`);
+  useAnnouncement(text);
+  const doneOf = (lesson: number) =>
+    lesson === step.lesson ? step.progress : Number(lesson < step.lesson);
   return (
-    <View style={[styles.frame, position]}>
-      <Line role="region" aria-label={t("tutorial.title")} style={styles.card}>
-        <View aria-live="polite" style={styles.words}>
-          <Label ink="purple">
-            {t("tutorial.progress", { step: index + 1, total: LESSONS.length })}
-          </Label>
-          <Txt testID="tutorial-step" style={styles.text}>
-            {t(`tutorial.step.${lesson.text}`)}
-          </Txt>
-        </View>
-        <View style={styles.actions}>
-          {/* Exit keeps the top corner, clear of a double tap on Next. */}
+    <View
+      role="region"
+      aria-label={t("tutorial.title")}
+      style={[styles.coach, { paddingBottom: bottom }]}
+    >
+      <View style={styles.column}>
+        <Line>
+          <View style={[layout.fill, styles.heading]}>
+            <Txt testID="tutorial-lesson" variant="smallStrong" ink="purple">
+              {t("tutorial.lessonTitle", {
+                number: step.lesson + 1,
+                total: LESSONS.length,
+                name: t(`tutorial.lesson.${step.name}`),
+              })}
+            </Txt>
+            <View style={styles.bars}>
+              {LESSONS.map(({ name }, lesson) => (
+                <View key={name} style={styles.track}>
+                  <View
+                    style={[styles.done, { width: `${doneOf(lesson) * 100}%` }]}
+                  />
+                </View>
+              ))}
+            </View>
+          </View>
           <IconButton
             testID="tutorial-exit"
             icon="x"
             label={t("tutorial.exit")}
             onPress={onExit}
           />
-          {!lesson.tap && (
+        </Line>
+        <Line style={styles.body}>
+          <Txt
+            testID="tutorial-step"
+            role="status"
+            style={[layout.fill, styles.text]}
+          >
+            {text}
+          </Txt>
+          {!step.tap && (
             <Button
+              key={step.text}
               testID="tutorial-next"
               look="main"
               label={t(last ? "tutorial.done" : "tutorial.next")}
@@ -67,42 +82,25 @@ export function Coach({
               style={styles.button}
             />
           )}
-        </View>
-      </Line>
+        </Line>
+      </View>
     </View>
   );
 }
 
 const useStyles = themed((skin) => ({
-  frame: {
-    position: "absolute",
-    start: 0,
-    end: 0,
-    paddingHorizontal: SPACE.xs,
-    alignItems: "center",
-    pointerEvents: "box-none",
-  },
-  card: {
+  coach: { alignItems: "center", backgroundColor: skin.tones.purple.tint },
+  column: {
     width: "100%",
-    maxWidth: PAGE_WIDTH - SPACE.s,
-    minHeight: 96,
-    borderRadius: RADIUS.panel,
-    borderWidth: 2,
-    borderColor: skin.tones.purple.ink,
-    backgroundColor: skin.tones.purple.tint,
+    maxWidth: PAGE_WIDTH,
+    minHeight: COACH_HEIGHT,
+    paddingStart: 12,
   },
-  words: { flex: 1, paddingVertical: SPACE.s, paddingStart: 10 },
-  actions: {
-    alignSelf: "stretch",
-    alignItems: "flex-end",
-    justifyContent: "space-between",
-    gap: SPACE.xs,
-  },
-  text: { lineHeight: 19, marginTop: 2 },
-  button: {
-    minHeight: TARGET,
-    paddingHorizontal: 10,
-    marginEnd: 6,
-    marginBottom: 6,
-  },
+  heading: { gap: 5 },
+  bars: { flexDirection: "row", gap: SPACE.xs },
+  track: { flex: 1, height: 4, borderRadius: 2, backgroundColor: skin.page },
+  done: { height: 4, borderRadius: 2, backgroundColor: skin.tones.purple.ink },
+  body: { alignItems: "flex-start", paddingEnd: 12, paddingBottom: SPACE.s },
+  text: { lineHeight: 20 },
+  button: { minHeight: TARGET, marginTop: SPACE.s },
 }));

@@ -1,17 +1,21 @@
+import { ROWS } from "@blackjack/rules";
 import { useState } from "react";
 import { View } from "react-native";
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+import { Provider } from "react-redux";
 import { layout } from "@/components/ui/Panel";
 import { SpotContext } from "@/components/ui/tap/Spotlight";
-import { StoreProvider } from "@/state/StoreProvider";
 import { makeSandbox } from "@/state/sandbox";
 import { recordCard } from "@/state/table/cardThunks";
-import { OPEN_ROUND } from "@/state/table/roundView";
-import { ROWS } from "@/storage/schema";
+import { OPEN_ROUND, selectRoundView } from "@/state/table/roundView";
 import { goBack } from "../common/goBack";
 import type { TableLinks } from "../table/sheets/TableSheet";
 import { Table } from "../table/Table";
-import { Coach } from "./Coach";
-import { LESSONS } from "./script";
+import { COACH_HEIGHT, Coach } from "./Coach";
+import { STEPS } from "./script";
 
 const stay = () => {};
 const LINKS: TableLinks = {
@@ -25,13 +29,19 @@ const LINKS: TableLinks = {
 
 /** The real Table on a store of its own, with one control live at a time. */
 export function Tutorial() {
+  const insets = useSafeAreaInsets();
   const [store] = useState(makeSandbox);
   const [index, setIndex] = useState(0);
-  const lesson = LESSONS[index];
-  if (!lesson) return null;
+  const step = STEPS[index];
+  if (!step) return null;
 
   function advance() {
-    const next = LESSONS[index + 1];
+    if (
+      step?.saves &&
+      selectRoundView(store.getState(), OPEN_ROUND).cards.length > 0
+    )
+      return;
+    const next = STEPS[index + 1];
     if (!next) return goBack();
     for (const row of ROWS)
       for (const rank of next.deal?.[row] ?? [])
@@ -41,19 +51,31 @@ export function Tutorial() {
 
   return (
     <View style={layout.fill}>
-      <StoreProvider store={store}>
+      <Provider store={store}>
         <SpotContext
           value={{
-            target: lesson.tap ?? lesson.show,
-            live: !!lesson.tap,
+            target: step.tap ?? step.show,
+            live: !!step.tap,
             onHit: advance,
             onLeave: goBack,
+            onSheetDismissed: () => step.inSheet && setIndex(index - 1),
           }}
         >
-          <Table links={LINKS} sample />
+          <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
+            <Table
+              links={LINKS}
+              sample
+              heightTaken={COACH_HEIGHT + insets.bottom}
+            />
+          </SafeAreaInsetsContext>
         </SpotContext>
-      </StoreProvider>
-      <Coach lesson={lesson} index={index} onNext={advance} onExit={goBack} />
+      </Provider>
+      <Coach
+        step={step}
+        last={index === STEPS.length - 1}
+        onNext={advance}
+        onExit={goBack}
+      />
     </View>
   );
 }

@@ -1,83 +1,70 @@
+import { canSplitLate, ROWS, ranksOf } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { Direction } from "@/components/ui/Direction";
 import { Sheet } from "@/components/ui/sheet/Sheet";
+import { Tile } from "@/components/ui/Tile";
 import { Label, Txt } from "@/components/ui/Txt";
 import { Touch } from "@/components/ui/tap/Touch";
-import { useAppDispatch } from "@/state/hooks";
+import type { Attempt } from "@/state/records/commit";
 import {
-  changeRank,
-  type Destination,
+  correctRank,
   deleteCard,
-  moveCard,
+  moveToPreviousRound,
+  moveWithinRound,
 } from "@/state/table/cardThunks";
-import { canSplitLate, splitLate } from "@/state/table/handThunks";
-import type { Attempt } from "@/state/undo/steps";
-import { type CardEntry, ROWS } from "@/storage/schema";
+import { mendSplit } from "@/state/table/handThunks";
+import type { CardEntry } from "@/storage/schema";
 import { SPACE } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
-import { useKeyStyles } from "../Keypad";
-import { KEY_LINES } from "../keyLines";
+import { CardFaces } from "../../common/CardFaces";
+import { RankGrid } from "../RankGrid";
 import { useAttempt, useRound } from "../roundContext";
-import { NextDealTile } from "./NextDealTile";
 
-type Move = { to: Destination; label: string; testID: string };
+type Destination = { move: Attempt; label: string; testID: string };
 
-function useMoves(card: CardEntry): Move[] {
+function useDestinations(card: CardEntry): Destination[] {
   const { t } = useTranslation();
-  const { round, previous } = useRound(({ round, previous }) => ({
-    round,
-    previous,
-  }));
-  const moves = ROWS.flatMap((row): Move[] => {
-    const split = row === "me" && round.doubled.length > 1;
-    return (split ? [...round.doubled.keys()] : [0])
+  const { deal, selected, previous } = useRound((view) => view);
+  const within = ROWS.flatMap((row) => {
+    const several = row === "me" && deal.hands.length > 1;
+    return (several ? [...deal.hands.keys()] : [0])
       .filter((handIndex) => row !== card.row || handIndex !== card.handIndex)
       .map((handIndex) => ({
-        to: { row, handIndex },
-        label: split
+        move: moveWithinRound(card, { row, handIndex }),
+        label: several
           ? t("row.hand", { number: handIndex + 1 })
           : t(`row.${row}`),
         testID:
-          split && handIndex !== round.currentHand
+          several && handIndex !== selected
             ? `move-hand-${handIndex + 1}`
             : `move-${row}`,
       }));
   });
-  if (!previous) return moves;
+  if (!previous) return within;
+  const label = t("common.round", { number: previous.number });
   return [
-    ...moves,
-    {
-      to: "previousRound",
-      label: t("common.round", { number: previous.number }),
-      testID: "move-previous",
-    },
+    ...within,
+    { move: moveToPreviousRound(card), label, testID: "move-previous" },
   ];
 }
 
 export function CardSheet({
   card,
-  onFinishBefore,
+  onSecondDeal,
   onClose,
 }: {
   card: CardEntry;
-  onFinishBefore: () => void;
+  onSecondDeal: () => void;
   onClose: () => void;
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const keys = useKeyStyles();
-  const dispatch = useAppDispatch();
   const attempt = useAttempt();
-  const splittable = useRound((view) => canSplitLate(view, card));
-  const moves = useMoves(card);
+  const { deal, round } = useRound((view) => view);
+  const destinations = useDestinations(card);
+  const fromHere = deal.cards.filter(({ seq }) => seq >= card.seq);
   const apply = (change: Attempt) => attempt(change) && onClose();
-
-  function split() {
-    dispatch(splitLate(card));
-    onClose();
-  }
 
   return (
     <Sheet
@@ -85,12 +72,12 @@ export function CardSheet({
       onClose={onClose}
       footer={
         <>
-          {splittable && (
+          {canSplitLate(deal, card) && (
             <Button
               testID="edit-split"
               icon="columns"
               label={t("table.split")}
-              onPress={split}
+              onPress={() => apply(mendSplit(card))}
             />
           )}
           <Button
@@ -104,64 +91,56 @@ export function CardSheet({
       }
     >
       <Label>{t("card.changeTo")}</Label>
-      <Direction
-        dir="ltr"
+      <RankGrid
         role="radiogroup"
         aria-label={t("card.changeTo")}
-        style={keys.pad}
-      >
-        {KEY_LINES.map((ranks) => (
-          <View key={ranks[0]} style={keys.line}>
-            {ranks.map((rank) => (
-              <Touch
-                key={rank}
-                testID={`edit-${rank}`}
-                role="radio"
-                aria-checked={rank === card.rank}
-                onPress={() => apply(changeRank(card, rank))}
-                style={[
-                  keys.key,
-                  styles.key,
-                  rank === "10" && keys.wide,
-                  rank === card.rank && styles.current,
-                ]}
-              >
-                <Txt
-                  variant="heading"
-                  ink={rank === card.rank ? "onMain" : "neutral"}
-                  figure
-                  centered
-                >
-                  {rank}
-                </Txt>
-              </Touch>
-            ))}
-          </View>
-        ))}
-      </Direction>
+        gap={SPACE.xs}
+        drawKey={(rank, shape) => (
+          <Touch
+            key={rank}
+            testID={`edit-${rank}`}
+            role="radio"
+            aria-checked={rank === card.rank}
+            onPress={() => apply(correctRank(card, rank))}
+            style={[shape, styles.key, rank === card.rank && styles.current]}
+          >
+            <Txt
+              variant="heading"
+              ink={rank === card.rank ? "onMain" : "neutral"}
+              figure
+              centered
+            >
+              {rank}
+            </Txt>
+          </Touch>
+        )}
+      />
       <Label style={styles.section}>{t("card.moveTo")}</Label>
       <View style={styles.moves}>
-        {moves.map(({ to, label, testID }) => (
+        {destinations.map(({ move, label, testID }) => (
           <Button
             key={testID}
             testID={testID}
             label={label}
-            onPress={() => apply(moveCard(card, to))}
+            onPress={() => apply(move)}
             style={styles.move}
           />
         ))}
       </View>
-      <NextDealTile
-        card={card}
-        onFinishBefore={onFinishBefore}
-        onMoved={onClose}
-      />
+      {fromHere.length < deal.cards.length && (
+        <Tile
+          testID="move-next"
+          title={t("card.nextDeal", { number: round.number + 1 })}
+          detail={<CardFaces ranks={ranksOf(fromHere)} />}
+          onPress={onSecondDeal}
+        />
+      )}
     </Sheet>
   );
 }
 
 const useStyles = themed((skin) => ({
-  key: { minHeight: 52 },
+  key: { minHeight: 52, backgroundColor: skin.key },
   current: { backgroundColor: skin.main },
   section: { marginTop: SPACE.s },
   moves: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },

@@ -1,56 +1,158 @@
+import { FULL_CREDITS, rowsOf } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
+import { FormError, Note } from "@/components/ui/Note";
 import { Sheet } from "@/components/ui/sheet/Sheet";
+import { Tile } from "@/components/ui/Tile";
 import { Txt } from "@/components/ui/Txt";
-import { useAppDispatch } from "@/state/hooks";
-import type { Thunk } from "@/state/makeStore";
+import { useFormats } from "@/i18n/LanguageProvider";
+import { leftToRight } from "@/lib/textDirection";
+import { selectEntitlement } from "@/state/entitlement/selectors";
+import { useVip } from "@/state/entitlement/useVip";
+import { useAppSelector } from "@/state/hooks";
+import type { Attempt } from "@/state/records/commit";
+import { recordCard } from "@/state/table/cardThunks";
 import { OPEN_ROUND } from "@/state/table/roundView";
-import { shuffleAfterRound, startShoeAt } from "@/state/table/shoeThunks";
-import { useRound } from "../roundContext";
+import {
+  removeShuffle,
+  shuffleAfterRound,
+  startShoeAt,
+} from "@/state/table/shoeThunks";
+import { RewardedAdButton } from "../../ads/RewardedAdButton";
+import { CardFaces } from "../../common/CardFaces";
+import { useFailure } from "../../common/useFailure";
+import { RoundContext, useAttempt, useRound } from "../roundContext";
+import { useEndingWords } from "../useEndingWords";
+import type { RefusedCard } from "../useRefusedCards";
 
-export function NewShoeSheet({ onClose }: { onClose: () => void }) {
+const LATEST_ROUNDS = 12;
+
+function EarlierRound({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { dealt, shuffleAfter } = useRound(({ cards, round }) => ({
-    dealt: cards.length > 0,
-    shuffleAfter: round.shuffleAfter,
-  }));
-  const choose = (change: Thunk) => () => {
-    dispatch(change);
-    onClose();
-  };
-  const startNow = choose(startShoeAt(OPEN_ROUND));
+  const formats = useFormats();
+  const wordsFor = useEndingWords();
+  const { round, deal } = useRound((view) => view);
+  const { number, result, payout, createdAt } = round;
+  return (
+    result && (
+      <Tile
+        testID="shoe-round"
+        title={`${t("common.round", { number })} `}
+        detail={`${formats.time(createdAt)} · ${wordsFor({ result, payout, deal }).headline}`}
+        onPress={onPress}
+      >
+        <CardFaces ranks={rowsOf(deal.cards, 1).hands.flat()} />
+      </Tile>
+    )
+  );
+}
+
+/** A shuffle is the one time that the player has a moment for an ad. */
+function Refill() {
+  const { t } = useTranslation();
+  const vip = useVip();
+  const credits = useAppSelector((state) => selectEntitlement(state).credits);
+  const [failure, showFailure] = useFailure();
+  if (vip || credits === FULL_CREDITS) return null;
+  return (
+    <>
+      <FormError text={failure} />
+      <Txt variant="fine" ink="muted" centered>
+        {t("finish.creditNote", { credits })}
+      </Txt>
+      <RewardedAdButton testID="watch-ad" showFailure={showFailure} />
+    </>
+  );
+}
+
+/** `refused` cards are recorded once the shuffle is placed. */
+export function NewShoeSheet({
+  refused,
+  onClose,
+}: {
+  refused: readonly RefusedCard[];
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const { cards, round, shoeRounds, shoeBefore } = useRound((view) => view);
+  const mending = refused.length > 0;
+  const dealt = cards.length > 0 && !mending;
+  const earlier = shoeRounds.slice(1, -1).slice(-LATEST_ROUNDS).reverse();
+  const choose = (change: Attempt) => attempt(change) && onClose();
+
+  function startAt(roundId: string) {
+    choose(startShoeAt(roundId));
+    for (const { row, rank } of refused)
+      attempt(recordCard(OPEN_ROUND, row, rank));
+  }
 
   return (
     <Sheet
       title={t("shoe.newTitle")}
       onClose={onClose}
       footer={
-        <>
-          {shuffleAfter && (
-            <Button
-              testID="keep-shoe"
-              label={t("shoe.keepShoe")}
-              onPress={choose(shuffleAfterRound(false))}
-            />
-          )}
-          {dealt && (
+        dealt ? (
+          <>
+            {round.shuffleAfter && (
+              <Button
+                testID="keep-shoe"
+                label={t("shoe.keepShoe")}
+                onPress={() => choose(shuffleAfterRound(false))}
+              />
+            )}
             <Button
               testID="shoe-from-now"
               label={t("shoe.fromNewShoe")}
-              onPress={startNow}
+              onPress={() => startAt(round.id)}
             />
-          )}
-          <Button
-            testID="confirm"
-            look="main"
-            label={t(dealt ? "shoe.afterRound" : "table.newShoe")}
-            onPress={dealt ? choose(shuffleAfterRound(true)) : startNow}
-          />
-        </>
+            <Button
+              testID="confirm"
+              look="main"
+              label={t("shoe.afterRound")}
+              onPress={() => choose(shuffleAfterRound(true))}
+            />
+          </>
+        ) : (
+          <>
+            {!mending && <Refill />}
+            <Button
+              testID="confirm"
+              look="main"
+              label={t(mending ? "shoe.fromNewShoe" : "table.newShoe")}
+              onPress={() => startAt(round.id)}
+            />
+          </>
+        )
       }
     >
-      <Txt>{t(dealt ? "shoe.newWithCards" : "shoe.newBody")}</Txt>
+      {mending ? (
+        <Note
+          text={t("shoe.waiting", {
+            cards: leftToRight(refused.map(({ rank }) => rank).join(", ")),
+          })}
+        />
+      ) : (
+        <Txt>{t(dealt ? "shoe.newWithCards" : "shoe.newBody")}</Txt>
+      )}
+      {earlier.length > 0 && (
+        <Txt variant="small" ink="muted">
+          {t("shoe.earlier")}
+        </Txt>
+      )}
+      {earlier.map(({ id }) => (
+        <RoundContext key={id} value={id}>
+          <EarlierRound onPress={() => startAt(id)} />
+        </RoundContext>
+      ))}
+      {shoeBefore && !mending && (
+        <Tile
+          testID="remove-shuffle"
+          title={t("shoe.removeLast")}
+          detail={t("shoe.backTo", { number: shoeBefore.index })}
+          onPress={() => choose(removeShuffle(round.id))}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Sheet } from "@/components/ui/sheet/Sheet";
-import { Txt } from "@/components/ui/Txt";
 import { useAppSelector } from "@/state/hooks";
+import { NotSavedDetails } from "../../trouble/SavingNotes";
 
 /** Closes by itself once everything is saved. */
 export function NotSavedSheet({ onClose }: { onClose: () => void }) {
@@ -15,7 +15,7 @@ export function NotSavedSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <Sheet title={t("storage.notSaved")} onClose={onClose}>
-      <Txt>{t("storage.notSavedBody")}</Txt>
+      <NotSavedDetails />
     </Sheet>
   );
 }

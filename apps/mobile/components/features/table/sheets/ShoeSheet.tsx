@@ -22,7 +22,9 @@ export function ShoeSheet({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
-  const { shoe, gaps, incomplete, unseen } = useRound((view) => view);
+  const { shoe, gaps, unseen } = useRound((view) => view);
+  const incomplete = gaps.length > 0;
+  const missedCards = gaps.some(({ reason }) => reason === "missedCards");
 
   return (
     <Sheet
@@ -33,14 +35,11 @@ export function ShoeSheet({
           <Tile
             testID="missed-cards"
             role="checkbox"
-            aria-checked={shoe.missedCards}
+            aria-checked={missedCards}
             title={t("shoe.missedCards")}
             onPress={() => dispatch(toggleMissedCards())}
           >
-            <Icon
-              name={shoe.missedCards ? "check-square" : "square"}
-              size={24}
-            />
+            <Icon name={missedCards ? "check-square" : "square"} size={24} />
           </Tile>
           <Label>{t("shoe.unseen")}</Label>
           <Direction dir="ltr" style={styles.counts}>
@@ -65,16 +64,13 @@ export function ShoeSheet({
       <Txt ink="muted">
         {t(incomplete ? "shoe.whyIncomplete" : "shoe.complete")}
       </Txt>
-      {gaps.length > 1 && (
-        <Label>{t("common.rounds", { count: gaps.length })}</Label>
-      )}
       {gaps.map(({ round, reason }) => (
         <Tile
-          key={round.id}
+          key={round.id + reason}
           testID="shoe-gap"
           title={t("common.round", { number: round.number })}
           detail={t(`shoe.gap.${reason}`)}
-          onPress={() => onRound(round.id)}
+          onPress={() => (round.result ? onRound(round.id) : onClose())}
         />
       ))}
     </Sheet>

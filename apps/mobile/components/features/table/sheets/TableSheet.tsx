@@ -1,13 +1,20 @@
+import type { Card } from "@blackjack/rules";
+import { useAppStore } from "@/state/hooks";
+import type { Attempt } from "@/state/records/commit";
+import { selectRoundView } from "@/state/table/roundView";
 import type { CardEntry } from "@/storage/schema";
 import { ChartSheet } from "../../strategy/ChartSheet";
-import { useRound } from "../roundContext";
-import { type BlockedWin, BlockedWinSheet } from "./BlockedWinSheet";
+import { RoundContext, useRound } from "../roundContext";
+import type { RefusedCard } from "../useRefusedCards";
+import { BlockedWinSheet } from "./BlockedWinSheet";
 import { CardSheet } from "./CardSheet";
 import { EndSheet } from "./EndSheet";
 import { NewShoeSheet } from "./NewShoeSheet";
 import { NotSavedSheet } from "./NotSavedSheet";
-import { ResultSheet } from "./ResultSheet";
+import { RemoveRoundSheet } from "./RemoveRoundSheet";
+import { ResultSheet } from "./result/ResultSheet";
 import { ShoeSheet } from "./ShoeSheet";
+import { StakeSheet } from "./StakeSheet";
 
 export type TableLinks = {
   back(): void;
@@ -18,11 +25,20 @@ export type TableLinks = {
   end(): void;
 };
 
+type ResultRequest = {
+  kind: "result";
+  roundId: string;
+  secondDeal?: Card;
+  thenEnd?: boolean;
+};
+
 export type OpenSheet =
+  | ResultRequest
   | { kind: "card"; card: CardEntry }
-  | { kind: "result"; thenEnd?: boolean; nextDeal?: CardEntry }
-  | { kind: "blocked"; win: BlockedWin }
-  | { kind: "chart" | "shoe" | "newShoe" | "end" | "notSaved" };
+  | { kind: "blocked"; asUnresolved: Attempt }
+  | { kind: "newShoe"; refused: readonly RefusedCard[] }
+  | { kind: "end"; roundId: string }
+  | { kind: "chart" | "stake" | "shoe" | "removeRound" | "notSaved" };
 
 export function TableSheet({
   sheet,
@@ -33,49 +49,76 @@ export function TableSheet({
   open: (sheet: OpenSheet | null) => void;
   links: TableLinks;
 }) {
+  const store = useAppStore();
   const { spot, rules } = useRound((view) => view);
   const close = () => open(null);
+
+  /** A finished round that was parted leaves a second one, which needs its result too. */
+  function afterSaving({ roundId, secondDeal, thenEnd }: ResultRequest) {
+    if (thenEnd) return links.end();
+    const { next } = selectRoundView(store.getState(), roundId);
+    open(
+      secondDeal && next?.result ? { kind: "result", roundId: next.id } : null,
+    );
+  }
+
   switch (sheet.kind) {
     case "card":
       return (
         <CardSheet
           card={sheet.card}
-          onFinishBefore={() => open({ kind: "result", nextDeal: sheet.card })}
+          onSecondDeal={() =>
+            open({
+              kind: "result",
+              roundId: sheet.card.roundId,
+              secondDeal: sheet.card,
+            })
+          }
           onClose={close}
         />
       );
     case "result":
       return (
-        <ResultSheet
-          nextDeal={sheet.nextDeal}
-          onSaved={sheet.thenEnd ? links.end : close}
-          onPaywall={links.paywall}
-          onClose={close}
-        />
+        <RoundContext key={sheet.roundId} value={sheet.roundId}>
+          <ResultSheet
+            secondDeal={sheet.secondDeal}
+            onSaved={() => afterSaving(sheet)}
+            onPaywall={links.paywall}
+            onClose={close}
+          />
+        </RoundContext>
       );
     case "blocked":
       return (
         <BlockedWinSheet
-          win={sheet.win}
-          onSaved={close}
+          onSaveUnresolved={() => {
+            store.dispatch(sheet.asUnresolved);
+            close();
+          }}
           onPaywall={links.paywall}
           onClose={close}
         />
       );
     case "chart":
       return <ChartSheet spot={spot} rules={rules} onClose={close} />;
+    case "stake":
+      return <StakeSheet onClose={close} />;
     case "shoe":
       return <ShoeSheet onRound={links.round} onClose={close} />;
     case "newShoe":
-      return <NewShoeSheet onClose={close} />;
+      return <NewShoeSheet refused={sheet.refused} onClose={close} />;
     case "end":
       return (
         <EndSheet
-          onFinishFirst={() => open({ kind: "result", thenEnd: true })}
+          onFinishFirst={() =>
+            open({ kind: "result", roundId: sheet.roundId, thenEnd: true })
+          }
           onEnd={links.end}
           onClose={close}
         />
       );
+    case "removeRound":
+      return <RemoveRoundSheet onRemoved={links.back} onClose={close} />;
     case "notSaved":
       return <NotSavedSheet onClose={close} />;
   }

@@ -1,0 +1,200 @@
+import { ranksOf, spotOf } from "@blackjack/rules";
+import { useLayoutEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { Direction } from "@/components/ui/Direction";
+import { Txt } from "@/components/ui/Txt";
+import { Touch } from "@/components/ui/tap/Touch";
+import { useAppDispatch } from "@/state/hooks";
+import { playMove } from "@/state/table/handThunks";
+import { RADIUS } from "@/theme/tokens";
+import { themed } from "@/theme/useSkin";
+import { useMetrics } from "../metrics";
+import { useRound, useRoundId } from "../roundContext";
+import { SizedTxt } from "../SizedTxt";
+import { bestTotalText } from "../totalText";
+import {
+  arrangeHands,
+  FRAME,
+  HAND_GAP,
+  type HandPlace,
+  MORE_WIDTH,
+} from "./arrangeHands";
+import {
+  CardChips,
+  faceOf,
+  type OnCard,
+  rankSizeIn,
+  useCardStyles,
+} from "./CardChips";
+
+type HandProps = HandPlace & { index: number; height: number; onCard: OnCard };
+
+function Hand({ index, width, cardWidth, height, onCard }: HandProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const cardStyles = useCardStyles();
+  const dispatch = useAppDispatch();
+  const roundId = useRoundId();
+  const cards = useRound((view) =>
+    view.cards.filter(
+      ({ row, handIndex }) => row === "me" && handIndex === index,
+    ),
+  );
+  const { selected, doubled, newest } = useRound((view) => ({
+    selected: view.selected === index,
+    doubled: spotOf(view.deal, index).doubled,
+    newest:
+      view.cards.at(-1)?.row === "me" && view.cards.at(-1)?.handIndex === index,
+  }));
+  const ranks = ranksOf(cards);
+  const total = bestTotalText(ranks);
+  const place = { width: cardWidth, height: height - 2 * FRAME };
+  const tab = {
+    testID: `hand-${index + 1}`,
+    "aria-label": [
+      t("row.hand", { number: index + 1 }),
+      total,
+      doubled && t("table.doubled"),
+    ]
+      .filter(Boolean)
+      .join(", "),
+    role: "radio",
+    "aria-checked": selected,
+    onPress: () => dispatch(playMove(roundId, { kind: "select", hand: index })),
+  } as const;
+  const figures = (
+    <>
+      <Txt
+        variant="smallStrong"
+        ink={selected ? "neutral" : "muted"}
+        figure
+        centered
+      >
+        {ranks.length === 1 && cardWidth > 0 ? "" : total}{" "}
+      </Txt>
+      {doubled && (
+        <Txt variant="fineStrong" ink="gold" figure centered>
+          ×2
+        </Txt>
+      )}
+    </>
+  );
+
+  if (selected)
+    return (
+      <View style={[styles.hand, styles.selected, { width }]}>
+        <CardChips cards={cards} newest={newest} onCard={onCard} {...place} />
+        <Touch {...tab} style={styles.figures}>
+          {figures}
+        </Touch>
+      </View>
+    );
+  return (
+    <Touch {...tab} style={[styles.hand, { width }]}>
+      {cardWidth > 0 &&
+        cards.map(({ id, rank }) => (
+          <View
+            key={id}
+            style={[cardStyles.card, styles.resting, faceOf(place)]}
+          >
+            <SizedTxt
+              size={rankSizeIn(place)}
+              ink="cardInk"
+              figure
+              centered
+              allowFontScaling={false}
+            >
+              {rank}
+            </SizedTxt>
+          </View>
+        ))}
+      <View style={styles.figures}>{figures}</View>
+    </Touch>
+  );
+}
+
+/** All my hands, across the boxes. The selected one is framed, and always in view. */
+export function Hands({ height, onCard }: { height: number; onCard: OnCard }) {
+  const styles = useStyles();
+  const metrics = useMetrics();
+  const counts = useRound(({ deal }) =>
+    deal.hands.map((_, index) => spotOf(deal, index).cards.length),
+  );
+  const selected = useRound((view) => view.selected);
+  const [room, setRoom] = useState(metrics.width);
+  const scroller = useRef<ScrollView>(null);
+  const { places, offset, hidden } = arrangeHands(
+    counts,
+    selected,
+    room,
+    height,
+    metrics.textScale,
+  );
+  const showSelected = () =>
+    scroller.current?.scrollTo({ x: offset, animated: false });
+
+  useLayoutEffect(() => {
+    if (hidden > 0) showSelected();
+  });
+
+  return (
+    <Direction
+      dir="ltr"
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
+      style={[styles.strip, { height }]}
+    >
+      <ScrollView
+        ref={scroller}
+        horizontal
+        scrollEnabled={hidden > 0}
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={
+          process.env.EXPO_OS === "web" ? undefined : showSelected
+        }
+        contentContainerStyle={styles.hands}
+      >
+        {[...places.entries()].map(([index, place]) => (
+          <Hand
+            key={index}
+            index={index}
+            height={height}
+            onCard={onCard}
+            {...place}
+          />
+        ))}
+      </ScrollView>
+      {hidden > 0 && (
+        <Txt
+          testID="more-hands"
+          variant="fineStrong"
+          figure
+          centered
+          style={[styles.more, { width: MORE_WIDTH * metrics.textScale }]}
+        >
+          {`+${hidden}`}
+        </Txt>
+      )}
+    </Direction>
+  );
+}
+
+const useStyles = themed((skin) => ({
+  strip: { flex: 1, minWidth: 0, flexDirection: "row" },
+  hands: {
+    flexGrow: 1,
+    gap: HAND_GAP,
+    justifyContent: skin.rightToLeft ? "flex-end" : "flex-start",
+  },
+  more: { alignSelf: "center" },
+  hand: {
+    flexDirection: "row",
+    padding: 1,
+    borderWidth: FRAME - 1,
+    borderRadius: RADIUS.field,
+    borderColor: skin.rows.me.key,
+  },
+  selected: { borderColor: skin.tones.blue.ink },
+  resting: { borderColor: skin.restingCard, backgroundColor: skin.restingCard },
+  figures: { flex: 1, justifyContent: "center" },
+}));

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from "react-native";
+import { TARGET } from "@/theme/tokens";
+import { useMetrics } from "../metrics";
+import { useRound } from "../roundContext";
+import { totalText } from "../totalText";
+import type { OnCard } from "./CardChips";
+import { CardStrip } from "./CardStrip";
+import { Hands } from "./Hands";
+import { MoveButtons } from "./MoveButtons";
+import { RowHeading, stripStyles } from "./Row";
+import { RowTotal } from "./RowTotal";
+
+const CARD_SHARE = 0.8;
+
+function MyTotal() {
+  return (
+    <RowTotal row="me" text={useRound(({ spot }) => totalText(spot.cards))} />
+  );
+}
+
+/** One hand lies beside the buttons. Several take a line of their own where there is room, and the heading's place where not. */
+export function MyStrip({ onCard }: { onCard: OnCard }) {
+  const { strip, roomy, crowded, textScale } = useMetrics();
+  const several = useRound(({ deal }) => deal.hands.length > 1);
+  const ownLine = crowded || (several && roomy);
+  const underButtons = roomy ? strip.me - TARGET * textScale - 2 : strip.me;
+  const height = ownLine
+    ? underButtons
+    : Math.round(strip.me * (roomy ? CARD_SHARE : 1));
+  const cards = several ? (
+    <Hands height={height} onCard={onCard} />
+  ) : (
+    <CardStrip row="me" height={height} onCard={onCard} />
+  );
+  return (
+    <View style={[styles.lines, !crowded && { height: strip.me }]}>
+      <View
+        style={[stripStyles.line, styles.top, crowded && stripStyles.wrapping]}
+      >
+        {(ownLine || !several) && (
+          <RowHeading row="me">
+            <MyTotal />
+          </RowHeading>
+        )}
+        {!ownLine && cards}
+        <MoveButtons several={several} />
+      </View>
+      {ownLine && <View style={stripStyles.line}>{cards}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: 2 },
+  top: { flexGrow: 1, justifyContent: "space-between" },
+});

@@ -1,0 +1,116 @@
+import { type Card, cardsIn, isWin, ranksOf } from "@blackjack/rules";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Field } from "@/components/ui/Field";
+import { Line } from "@/components/ui/Panel";
+import { Sheet } from "@/components/ui/sheet/Sheet";
+import { Txt } from "@/components/ui/Txt";
+import { selectEntitlement } from "@/state/entitlement/selectors";
+import { useVip } from "@/state/entitlement/useVip";
+import { useAppDispatch, useAppSelector } from "@/state/hooks";
+import { asClaim, type Saving, saveResult } from "@/state/table/resultThunks";
+import { useResultWords } from "../../../common/useResultWords";
+import { BlockedWinSheet } from "../BlockedWinSheet";
+import { HandLine } from "./HandLine";
+import { HandSummary } from "./parts";
+import { ResultButtons } from "./ResultButtons";
+import { ExtraLine, InsuranceLine } from "./SideAmounts";
+import { useResultForm } from "./useResultForm";
+
+export function ResultSheet({
+  secondDeal,
+  onSaved,
+  onPaywall,
+  onClose,
+}: {
+  secondDeal?: Card;
+  onSaved: () => void;
+  onPaywall: () => void;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const words = useResultWords();
+  const vip = useVip();
+  const credits = useAppSelector((state) => selectEntitlement(state).credits);
+  const form = useResultForm(secondDeal);
+  const [blocked, setBlocked] = useState<Saving | null>(null);
+  const { round, deal, settlement } = form;
+  const { hands } = settlement;
+  const boxes = [...new Set(hands.map(({ box }) => box))];
+  const plain =
+    hands.length === 1 &&
+    settlement.insurance === 0 &&
+    form.extraSign === 0 &&
+    deal.hands.every(({ doubledAfter }) => doubledAfter === null);
+
+  function save(saving: Saving) {
+    if (dispatch(saveResult(round.id, saving))) setBlocked(saving);
+    else onSaved();
+  }
+
+  if (blocked)
+    return (
+      <BlockedWinSheet
+        onSaveUnresolved={() => save(asClaim(blocked))}
+        onPaywall={onPaywall}
+        onClose={() => setBlocked(null)}
+      />
+    );
+
+  return (
+    <Sheet
+      title={t(round.result ? "finish.correctTitle" : "finish.title", {
+        number: round.number,
+      })}
+      onClose={onClose}
+      footer={
+        <>
+          <ResultButtons
+            form={form}
+            onChoose={(ending) => save({ ending, secondDeal })}
+          />
+          {!vip && !isWin(round.result) && (
+            <Txt testID="credit-note" variant="fine" ink="muted" centered>
+              {t("finish.creditNote", { credits })}
+            </Txt>
+          )}
+        </>
+      }
+    >
+      {round.claimed && (
+        <Txt testID="claimed" variant="small" ink="gold">
+          {words.claim(round.claimed)}
+        </Txt>
+      )}
+      <Line>
+        <HandSummary
+          name={t("row.dealer")}
+          cards={ranksOf(cardsIn(deal, "dealer"))}
+        />
+      </Line>
+      {hands.map((hand) => (
+        <HandLine key={hand.index} form={form} hand={hand} plain={plain} />
+      ))}
+      <InsuranceLine form={form} />
+      {boxes.map((box, place) => (
+        <Field
+          key={box}
+          {...form.fieldProps(`bet${box}`)}
+          testID={place === 0 ? "field-stake" : `field-stake-${box + 1}`}
+          label={
+            boxes.length > 1
+              ? t("finish.boxStake", { number: box + 1 })
+              : t("finish.stake")
+          }
+        />
+      ))}
+      {!plain && (
+        <Txt variant="fine" ink="muted">
+          {t("finish.stakeHint")}
+        </Txt>
+      )}
+      <ExtraLine form={form} />
+    </Sheet>
+  );
+}

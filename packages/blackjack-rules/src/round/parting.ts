@@ -1,0 +1,93 @@
+import type { KnownRules } from "../strategy/tableRules";
+import { placeBets } from "./boxes";
+import { cardsIn, emptyDeal } from "./hands";
+import type { Money } from "./payout";
+import { replay } from "./play";
+import { isDecided, secondDealStart } from "./progress";
+import { unsplitHand } from "./splits";
+import type { Card, Deal, Hand, TimedMove } from "./types";
+
+/** An outcome set for two deals mixed is that of neither. A surrender is a play, so it stays. */
+const unsettled = (hand: Hand): Hand => ({
+  ...hand,
+  outcome: hand.outcome === "surrender" ? hand.outcome : null,
+});
+
+const hasMineBefore = ({ cards }: Deal, first: Card) =>
+  cards.some(({ row, seq }) => row === "me" && seq < first.seq);
+
+/** The round as it stood before this card. */
+export function dealBefore(deal: Deal, first: Card): Deal {
+  const before = (seq: number | null) => seq !== null && seq < first.seq;
+  const cards = deal.cards.filter(({ seq }) => before(seq));
+  if (!hasMineBefore(deal, first)) return { ...emptyDeal(deal.bets), cards };
+  const earlier: Deal = {
+    ...deal,
+    cards,
+    hands: deal.hands.map((hand) => ({
+      ...unsettled(hand),
+      doubledAfter: before(hand.doubledAfter) ? hand.doubledAfter : null,
+    })),
+    pick: deal.pick && before(deal.pick.after) ? deal.pick : null,
+    heldMoves: deal.heldMoves.filter(({ after }) => before(after)),
+    oneDeal: false,
+  };
+  return [...deal.hands.keys()].reduceRight(unsplitHand, earlier);
+}
+
+/** The round that starts with this card, as it would have been entered by itself with these bets. */
+export function dealFrom(
+  deal: Deal,
+  first: Card,
+  bets: readonly Money[],
+  rules: KnownRules,
+): Deal {
+  const cards = deal.cards.filter(({ seq }) => seq >= first.seq);
+  if (!hasMineBefore(deal, first) && deal.heldMoves.length === 0)
+    return placeBets(
+      { ...deal, cards, hands: deal.hands.map(unsettled), oneDeal: false },
+      bets,
+      rules,
+    );
+  const doubles = deal.hands.flatMap(({ doubledAfter }): TimedMove[] =>
+    doubledAfter === null ? [] : [{ kind: "double", after: doubledAfter }],
+  );
+  const moves = [...doubles, ...deal.heldMoves].filter(
+    ({ after }) => after >= first.seq,
+  );
+  return replay(emptyDeal(bets), cards, moves, rules);
+}
+
+/**
+ * The next round with a second deal's cards put before its own, where those were only its beginning:
+ * the round before it was saved a few cards late. Null where the second deal is a round by itself.
+ */
+export function dealBegunEarly(
+  begun: Deal,
+  next: Deal,
+  rules: KnownRules,
+): Deal | null {
+  if (isDecided(begun, rules) || secondDealStart(begun, rules)) return null;
+  if (next.cards.length === 0)
+    return next.oneDeal ? null : placeBets(begun, next.bets, rules);
+  if (cardsIn(begun, "me").length > 1 || cardsIn(begun, "dealer").length > 1)
+    return null;
+  const by = begun.cards.at(-1)?.seq ?? 0;
+  const later = <Timed extends { after: number }>(timed: Timed) => ({
+    ...timed,
+    after: timed.after + by,
+  });
+  return {
+    ...next,
+    cards: [
+      ...begun.cards,
+      ...next.cards.map((card) => ({ ...card, seq: card.seq + by })),
+    ],
+    hands: next.hands.map((hand) => ({
+      ...hand,
+      doubledAfter: hand.doubledAfter === null ? null : hand.doubledAfter + by,
+    })),
+    pick: next.pick && later(next.pick),
+    heldMoves: next.heldMoves.map(later),
+  };
+}
