@@ -73,6 +73,13 @@ test.describe("a double tap", () => {
     await expect(player.at("home-settings")).toContainText("Einstellungen");
   });
 
+  test("on Next doesn't leave the tutorial", async ({ page, player }) => {
+    await player.tap("signin-tutorial");
+    await doubleTap(page, player.at("tutorial-next"));
+    await player.tap("key-dealer-10");
+    await expect(player.at("card-dealer")).toHaveText(["10"]);
+  });
+
   test("on Continue as guest doesn't open the tutorial", async ({
     page,
     player,

@@ -19,3 +19,10 @@ View.prototype.getBoundingClientRect = function () {
 };
 ScrollView.prototype.getNativeScrollRef = () =>
   frames.viewport && { getBoundingClientRect: () => frameOf("viewport") };
+
+/** A native view and those around it, innermost first. */
+export function hostsFrom(node) {
+  if (!node) return [];
+  const outer = hostsFrom(node.parent);
+  return typeof node.type === "string" ? [node, ...outer] : outer;
+}

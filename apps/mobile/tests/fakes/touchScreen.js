@@ -1,14 +1,9 @@
 // Delivers raw touches as React Native does: RCTSurfaceTouchHandler.mm on iOS, JSTouchDispatcher.kt on Android.
 import { act, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
-import { frameOf } from "./layout";
+import { frameOf, hostsFrom } from "./layout";
 
 const android = Platform.OS === "android";
-
-function* hostsFrom(view) {
-  for (let node = view; node; node = node.parent)
-    if (typeof node.type === "string") yield node;
-}
 
 export function touchScreen() {
   const down = new Map();
@@ -22,7 +17,7 @@ export function touchScreen() {
       },
       nativeEvent: { changedTouches: [touch], touches: [...down.keys()] },
     };
-    const handlers = [...hostsFrom(view)].map(({ props }) => props[handler]);
+    const handlers = hostsFrom(view).map(({ props }) => props[handler]);
     act(() => {
       for (const handle of handlers) if (!stopped) handle?.(event);
     });
@@ -58,7 +53,7 @@ export function touchScreen() {
 
   /** The scroll view around a view. */
   function scrollerOf(id) {
-    const scroller = [...hostsFrom(screen.getByTestId(id))].find(
+    const scroller = hostsFrom(screen.getByTestId(id)).find(
       ({ type }) => type === "RCTScrollView",
     );
     const report = (handler, y = 0) =>

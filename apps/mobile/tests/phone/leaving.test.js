@@ -16,6 +16,7 @@ import {
   tap,
   wait,
 } from "../acceptance/player";
+import { hostsFrom } from "../fakes/layout";
 
 const has = (id) => !!screen.queryByTestId(id);
 const hosts = (test) =>
@@ -39,13 +40,8 @@ async function winWithNoCredit() {
   for (let round = 0; round < 4; round++) await playRound("win");
 }
 
-/** The native screens around a control, innermost first. */
-function screensAround(id) {
-  const found = [];
-  for (let node = shown(id); node; node = node.parent)
-    if (node.type === "RNSScreen") found.push(node.props);
-  return found;
-}
+const screenOf = (id) =>
+  hostsFrom(shown(id)).find(({ type }) => type === "RNSScreen").props;
 
 beforeEach(async () => {
   await install();
@@ -102,7 +98,7 @@ test("a sheet closes on a long drag, but not on a short or interrupted one", asy
 
 if (Platform.OS === "ios")
   test("no screen with keys swipes back, and the others only from the edge", async () => {
-    const swipes = (id) => screensAround(id)[0].gestureEnabled !== false;
+    const swipes = (id) => screenOf(id).gestureEnabled !== false;
     expect(swipes("key-me-5")).toBe(false);
     await playRound("loss");
     await tap("round-result");
@@ -115,7 +111,7 @@ if (Platform.OS === "ios")
     await sitThroughAnyAd();
     await tap("home-settings");
     expect(swipes("sign-out")).toBe(true);
-    expect(screensAround("sign-out")[0].fullScreenSwipeEnabled).toBe("false");
+    expect(screenOf("sign-out").fullScreenSwipeEnabled).toBe("false");
   });
 
 test("screens slide in the direction of the chosen language", async () => {

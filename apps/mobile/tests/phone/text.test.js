@@ -12,6 +12,7 @@ import {
   textsOf,
   wait,
 } from "../acceptance/player";
+import { hostsFrom } from "../fakes/layout";
 
 function setFontScale(fontScale) {
   const size = { width: 390, height: 800, scale: 3, fontScale };
@@ -20,15 +21,8 @@ function setFontScale(fontScale) {
 
 const styleOf = (node) => StyleSheet.flatten(node.props.style) ?? {};
 
-function hostsAround(id) {
-  const found = [];
-  for (let node = shown(id); node; node = node.parent)
-    if (typeof node.type === "string") found.push(node);
-  return found;
-}
-
 const scrolls = (id) =>
-  hostsAround(id).some(({ type }) => type === "RCTScrollView");
+  hostsFrom(shown(id)).some(({ type }) => type === "RCTScrollView");
 
 beforeEach(() => setFontScale(1));
 
@@ -68,7 +62,7 @@ describe("in the app", () => {
 
   test("with large text the advice gets more room, and keys and results scroll into reach", async () => {
     const room = () =>
-      hostsAround("advice")
+      hostsFrom(shown("advice"))
         .map(styleOf)
         .map(({ height, minHeight }) => height ?? minHeight)
         .find((height) => height > 0);

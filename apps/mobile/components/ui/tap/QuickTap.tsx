@@ -69,22 +69,9 @@ export function QuickTapSurface(props: ViewProps) {
 }
 
 /** A control that acts when a finger lifts on it, whatever other fingers are doing. */
-export function QuickTap({
-  onTap,
-  anchor,
-  disabled,
-  repeats,
-  style,
-  children,
-  ...rest
-}: QuickTapProps) {
+export function QuickTap({ style, children, ...rest }: QuickTapProps) {
   const targets = useContext(TargetsContext);
-  const { view, control, ring } = useQuickTap({
-    onTap,
-    anchor,
-    disabled,
-    repeats,
-  });
+  const { view, control, ring, viewProps } = useQuickTap(rest);
   const [pressed, showPressed] = useState(false);
   const [target] = useState<Target>(() => ({ ...control, showPressed }));
 
@@ -97,15 +84,17 @@ export function QuickTap({
     <View
       ref={view}
       accessible
-      role="button"
-      aria-disabled={disabled}
-      {...rest}
+      {...viewProps}
       {...forScreenReaders(() => control.fire())}
       onTouchStart={(event) => {
         event.stopPropagation();
         land(event, targets, target);
       }}
-      style={[style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={[
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
     >
       {children}
       {ring}

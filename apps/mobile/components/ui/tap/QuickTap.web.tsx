@@ -12,21 +12,8 @@ const IN_BROWSER: object = {
 
 export const QuickTapSurface = View;
 
-export function QuickTap({
-  onTap,
-  anchor,
-  disabled,
-  repeats,
-  style,
-  children,
-  ...rest
-}: QuickTapProps) {
-  const { view, control, ring } = useQuickTap({
-    onTap,
-    anchor,
-    disabled,
-    repeats,
-  });
+export function QuickTap({ style, children, ...rest }: QuickTapProps) {
+  const { view, control, ring, viewProps } = useQuickTap(rest);
   useLayoutEffect(() => {
     if (view.current instanceof Element)
       watchPointers(view.current, control.fire);
@@ -34,11 +21,9 @@ export function QuickTap({
   return (
     <View
       ref={view}
-      role="button"
-      aria-disabled={disabled}
-      {...rest}
+      {...viewProps}
       {...IN_BROWSER}
-      style={[style, disabled && styles.disabled]}
+      style={[style, rest.disabled && styles.disabled]}
     >
       {children}
       {ring}

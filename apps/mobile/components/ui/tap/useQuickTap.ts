@@ -32,7 +32,13 @@ export type QuickTapProps = Behaviour &
   > & { children: ReactNode };
 
 /** `control` stays the same object, and does what the latest props and the tutorial say. */
-export function useQuickTap({ onTap, anchor, disabled, repeats }: Behaviour) {
+export function useQuickTap({
+  onTap,
+  anchor,
+  disabled,
+  repeats,
+  ...rest
+}: Omit<QuickTapProps, "style" | "children">) {
   const { act, ring } = useSpot(anchor, onTap);
   const viewport = useContext(ViewportContext);
   const view = useRef<View>(null);
@@ -58,5 +64,10 @@ export function useQuickTap({ onTap, anchor, disabled, repeats }: Behaviour) {
       },
     };
   });
-  return { view, control, ring };
+  const viewProps: ViewProps = {
+    role: "button",
+    "aria-disabled": disabled,
+    ...rest,
+  };
+  return { view, control, ring, viewProps };
 }
