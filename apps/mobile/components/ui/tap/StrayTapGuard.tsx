@@ -3,8 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { Direction } from "../Direction";
 import { strayTaps } from "./strayTaps";
 
-export function useStrayTapGuard() {}
-
 /** Lies over the whole app, and takes the taps that `strayTaps` keeps off. */
 export function StrayTapGuard() {
   const covered = useSyncExternalStore(strayTaps.subscribe, strayTaps.covered);
