@@ -148,6 +148,25 @@ test("nobody is signed in when the keys can't be fetched", async ({
   await expectProblem(page, "didn't finish");
 });
 
+test("an issuer that never answers times out, with the other ways in left open", async ({
+  page,
+  context,
+  site,
+}) => {
+  await context.route(`${site.issuer}/**`, () => {});
+  await page.clock.install();
+  await page.goto(site.url);
+  const asked = page.waitForRequest(/openid-configuration/);
+  await control(page, "signin-google").click();
+  await asked;
+  await expect(control(page, "signin-google")).toBeDisabled();
+  await expect(control(page, "signin-guest")).toBeEnabled();
+  await page.clock.fastForward(10_000);
+  await expectProblem(page, "didn't answer");
+  await control(page, "signin-guest").click();
+  await expect(control(page, "home-credits")).toBeVisible();
+});
+
 test("a blocked popup is explained", async ({ page, site }) => {
   await page.addInitScript("window.open = () => null");
   await page.goto(site.url);

@@ -126,7 +126,7 @@ test("the archive holds no local path and no folder that hosts drop", ({
   ).toEqual([]);
 });
 
-test("it can be installed and asks the browser to keep its storage", async ({
+test("it can be installed, and asks the browser to keep its storage when a session starts", async ({
   site,
   playwright,
   launchOptions,
@@ -145,6 +145,10 @@ test("it can be installed and asks the browser to keep its storage", async ({
     };
   });
   await firstVisit(page, site);
+  await expect(page.locator("html")).not.toHaveAttribute(
+    "data-asked-to-persist",
+  );
+  await startSession(page);
   await expect(page.locator("html")).toHaveAttribute(
     "data-asked-to-persist",
     "yes",

@@ -44,3 +44,13 @@ export async function stopSqlite(page: Page) {
     worker.evaluate("setTimeout(() => self.close())"),
   ]);
 }
+
+/** The page reloads after this tap. */
+export const relaunchWith = (page: Page, player, id: string) =>
+  Promise.all([page.waitForEvent("load"), player.tap(id)]);
+
+export async function startWithTwoCards({ page, player }) {
+  await player.sitDown();
+  await player.deal("me", "7 9");
+  await allWritten(page);
+}

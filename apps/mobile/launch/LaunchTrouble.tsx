@@ -20,7 +20,7 @@ const LOOKS: Record<FailureKind, { icon?: IconName; canRetry: boolean }> = {
   unknown: { canRetry: true },
 };
 
-function Choices({ isDamaged }: { isDamaged: boolean }) {
+function Choices({ kind }: { kind: FailureKind }) {
   const { t } = useTranslation();
   const relaunch = useContext(RelaunchContext);
   const { hasSetAside, switchTo } = useOtherRecords();
@@ -44,16 +44,16 @@ function Choices({ isDamaged }: { isDamaged: boolean }) {
         testID="retry"
         look="main"
         label={t("common.retry")}
-        onPress={relaunch}
+        onPress={() => relaunch()}
       />
-      {hasSetAside && (
+      {hasSetAside && kind !== "stalled" && (
         <Button
           testID="other-records"
           label={t("storage.otherRecords")}
           onPress={() => switchTo("setAside")}
         />
       )}
-      {isDamaged && (
+      {kind === "damaged" && (
         <Button
           testID="set-aside"
           label={t("storage.setAside")}
@@ -75,7 +75,7 @@ export function LaunchTrouble({ kind, detail }: Failure) {
       body={t(`storage.${kind}.body`)}
       detail={detail}
     >
-      {canRetry && <Choices isDamaged={kind === "damaged"} />}
+      {canRetry && <Choices kind={kind} />}
     </TroublePage>
   );
 }

@@ -2,6 +2,7 @@ import Feather from "@expo/vector-icons/Feather";
 import { LeagueSpartan_400Regular } from "@expo-google-fonts/league-spartan/400Regular";
 import { LeagueSpartan_700Bold } from "@expo-google-fonts/league-spartan/700Bold";
 import { useFonts } from "expo-font";
+import { router } from "expo-router";
 import { useEffect, useState } from "react";
 import { host } from "@/storage/host";
 import { closeDatabase } from "@/storage/openDatabase";
@@ -32,11 +33,16 @@ export function useLaunch() {
       .then((saved) => setLanguage(saved ?? "system"));
   }, [start]);
 
-  const relaunch = () =>
-    host.relaunch(() => {
+  const relaunch = (path?: "/") =>
+    host.relaunch(async () => {
+      // A launch that failed has closed its file, and one that is slow is still using it.
+      if (!launched?.failure) {
+        if (path) router.dismissTo(path);
+        await closeDatabase();
+      }
       setLaunched(null);
-      closeDatabase().then(start);
-    });
+      start();
+    }, path);
 
   if (!launched || !language || !(fontsLoaded || fontError)) return null;
   return { launched, language, relaunch };

@@ -1,5 +1,5 @@
 import type { Connection } from "./connection";
-import { isRefusal } from "./failures";
+import { detailOf, isRefusal } from "./failures";
 import type { Journal } from "./journal";
 import { lineOf, type Pending, unwritten } from "./journalLines";
 import { MIGRATIONS } from "./migrations";
@@ -19,7 +19,7 @@ class Unwritable extends Error {
   readonly action: Pending;
 
   constructor(action: Pending, cause: unknown) {
-    super(String(cause));
+    super(detailOf(cause));
     this.action = action;
   }
 }

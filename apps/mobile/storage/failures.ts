@@ -37,9 +37,13 @@ function kindOf(error: unknown): FailureKind {
   return SIGNS.find(([, sign]) => sign.test(String(error)))?.[0] ?? "unknown";
 }
 
+/** Each layer that an error crosses puts its own "Error: " in front. */
+export const detailOf = (error: unknown) =>
+  String(error).replace(/^(Error: )+/, "");
+
 export const failureOf = (error: unknown): Failure => ({
   kind: kindOf(error),
-  detail: String(error),
+  detail: detailOf(error),
 });
 
 /** True when SQLite objects to the statement itself, so that no retry can help. */

@@ -33,7 +33,8 @@ export const host: typeof phoneHost = {
   isWaitingForClaim: () => isWaiting,
 
   // expo-sqlite's worker never recovers from a failed start.
-  relaunch: () => window.location.reload(),
+  relaunch: (_launchAgain, path) =>
+    path ? window.location.replace(path) : window.location.reload(),
   relaunchMendsSaving: true,
   // A write that finds no room throws through SQLite's WebAssembly and leaks its stack, which overflows after some 840.
   mostFailedWrites: 250,

@@ -198,6 +198,20 @@ test.each([undefined, "not-a-token", "a.%%%.c", "a.bnVsbA.c"])(
   },
 );
 
+test("times out when the issuer never answers", async () => {
+  const service = loadService();
+  mockBrowser.mockImplementation(async () => ({
+    type: "success",
+    url: `${REDIRECT}?code=any&state=${sentParams()[0].state}`,
+  }));
+  fetch.mockReturnValue(new Promise(() => {}));
+  jest.useFakeTimers();
+  const outcome = service.signIn();
+  await jest.advanceTimersByTimeAsync(10_000);
+  jest.useRealTimers();
+  expect(await outcome).toEqual({ problem: "timedOut" });
+});
+
 test("fails when no browser can open", async () => {
   mockBrowser.mockRejectedValue(new Error("No matching browser activity"));
   expect(await loadService().signIn()).toEqual({ problem: "failed" });

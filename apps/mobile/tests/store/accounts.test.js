@@ -9,6 +9,7 @@ import {
   createAccount,
   deleteAccount,
   signInWithEmail,
+  signInWithGoogle,
   signOut,
 } from "@/state/profile/thunks";
 import { makeSandbox } from "@/state/sandbox";
@@ -120,4 +121,22 @@ test("the tutorial, opened mid-round by a VIP and then killed, changes nothing",
 
   expect(await phone.stored()).toEqual(stored);
   expect(phone.records()).toEqual(records);
+});
+
+test("the other ways in work while Google is being asked, and its late answer changes nothing", async () => {
+  let answer;
+  phone.identity.isSetUp = true;
+  phone.identity.signIn = () =>
+    new Promise((resolve) => {
+      answer = resolve;
+    });
+  phone.run(signOut());
+  const asking = phone.run(signInWithGoogle());
+  await pass();
+  expect(await phone.run(continueAsGuest())).toBeUndefined();
+  answer({ identity: { subject: "1", email: EMAIL } });
+  expect(await asking).toBe("cancelled");
+  expect((await phone.stored()).profiles).toMatchObject([
+    { kind: "guest", signedIn: 1 },
+  ]);
 });

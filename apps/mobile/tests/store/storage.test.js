@@ -1,9 +1,16 @@
+import { exportCsv } from "@/state/history/exportThunks";
+import { loadSessions } from "@/state/history/thunks";
 import { continueAsGuest } from "@/state/profile/thunks";
+import { put, set, shift } from "@/state/records/edits";
+import { recordsEdited } from "@/state/records/slice";
 import { closeSession } from "@/state/session/thunks";
 import { OPEN_ROUND } from "@/state/table/roundView";
 import { shuffleAfterRound, startShoeAt } from "@/state/table/shoeThunks";
+import { failureOf } from "@/storage/failures";
+import { host } from "@/storage/host";
 import { MIGRATIONS } from "@/storage/migrations";
-import { switchRecords } from "@/storage/recordsFiles";
+import { preferences } from "@/storage/preferences";
+import { recordsFiles, switchRecords } from "@/storage/recordsFiles";
 import { killProcess } from "../fakes/sqlite";
 import { atTable, makePhone, pass } from "./phone";
 
@@ -86,7 +93,89 @@ describe("a failed write", () => {
   });
 });
 
+describe("on a full disk", () => {
+  test("History and the CSV file have every round, saved or not, and the file is untouched", async () => {
+    const phone = await midRound();
+    const before = phone.onDisk();
+    phone.disk.room = 0;
+    phone.finish("push");
+    expect(
+      await phone.run(loadSessions({ before: 99, limit: 99 })),
+    ).toMatchObject([{ roundCount: 2 }]);
+    expect(await phone.run(exportCsv())).toBe("done");
+    expect(phone.shared[0].text).toMatch(/,loss,.*\r\n.*,push,/);
+    expect(phone.state().status.savingFailure.kind).toBe("full");
+    expect(phone.onDisk()).toEqual(before);
+  });
+
+  test("SQLite is left alone once it has failed as often as its host can bear", async () => {
+    const limit = jest.replaceProperty(host, "mostFailedWrites", 5);
+    const phone = await midRound();
+    phone.disk.room = phone.disk.writes = 0;
+    phone.deal("me", "5");
+    await pass(20 * RETRY_MS);
+    limit.restore();
+    expect(phone.disk.writes).toBe(5);
+    expect(phone.state().status.savingFailure.detail).toMatch(/Too many/);
+  });
+});
+
+test("a write that gets no answer is reported, and reads say so", async () => {
+  const phone = await midRound();
+  phone.disk.life = 0;
+  phone.deal("me", "5");
+  const early = phone.database.read(async () => {}).catch(failureOf);
+  await pass(3000);
+  expect(phone.state().status.savingFailure.kind).toBe("stalled");
+  await expect(phone.database.read(async () => {})).rejects.toMatchObject({
+    kind: "stalled",
+  });
+  await pass(12_000);
+  expect(await early).toMatchObject({ kind: "stalled" });
+});
+
+test("a renumbering whose commit was misreported is not repeated", async () => {
+  const phone = await midRound();
+  phone.disk.misreportsCommit = true;
+  phone.database.save([shift("rounds", phone.view().session.id, 2, 1)]);
+  const numbers = () =>
+    phone.database.read((select) =>
+      select("SELECT number FROM rounds ORDER BY 1"),
+    );
+  expect(await numbers()).toEqual([{ number: 1 }, { number: 3 }]);
+  await pass(RETRY_MS);
+  expect(await numbers()).toEqual([{ number: 1 }, { number: 3 }]);
+  expect(phone.state().status.savingFails).toBe(false);
+});
+
+test("an action that can never be written is taken back and named, and saving goes on", async () => {
+  const phone = await midRound();
+  const [card] = phone.records().cards;
+  phone.run(
+    recordsEdited([
+      set("cards", card.id, { rank: "2" }),
+      put("cards", { ...card, id: "stray", roundId: "none" }),
+    ]),
+  );
+  await pass();
+  expect(phone.hands()).toEqual(["8 8"]);
+  expect(phone.state().status).toMatchObject({
+    savingFails: false,
+    loss: expect.stringMatching(/FOREIGN KEY/),
+  });
+  phone.deal("me", "5");
+  await phone.restart();
+  expect(phone.hands()).toEqual(["8 8 5"]);
+});
+
 describe("a database that can't be used is left untouched", () => {
+  async function expectDamage(launch, message) {
+    expect(await launch.catch(failureOf)).toEqual({
+      kind: "damaged",
+      detail: expect.stringMatching(message),
+    });
+  }
+
   async function fileAfter(sql) {
     const phone = await midRound();
     phone.disk.rows(sql);
@@ -113,7 +202,7 @@ describe("a database that can't be used is left untouched", () => {
   ])("when it %s", async (_damage, damage, message) => {
     const bytes = damage((await midRound()).disk.bytes());
     const phone = await makePhone(bytes);
-    await expect(phone.launch()).rejects.toThrow(message);
+    await expectDamage(phone.launch(), message);
     expect(phone.disk.writes).toBe(0);
   });
 
@@ -127,7 +216,7 @@ describe("a database that can't be used is left untouched", () => {
     const phone = await midRound();
     phone.disk.rows(sql);
     const bytes = phone.disk.bytes();
-    await expect(phone.crash()).rejects.toThrow(message);
+    await expectDamage(phone.crash(), message);
     expect(phone.disk.bytes().equals(bytes)).toBe(true);
   });
 
@@ -139,7 +228,7 @@ describe("a database that can't be used is left untouched", () => {
     ))
       phone.disk.rows(`DROP TABLE ${name}`);
     phone.disk.rows("PRAGMA user_version = 0");
-    await expect(phone.launch()).rejects.toThrow(/lost its records/);
+    await expectDamage(phone.launch(), /lost its records/);
     expect(phone.disk.rows("SELECT * FROM sqlite_master")).toEqual([]);
   });
 
@@ -155,4 +244,20 @@ describe("a database that can't be used is left untouched", () => {
     expect(phone.hands()).toEqual(["5"]);
     expect(phone.disk.writes).toBe(0);
   });
+});
+
+test("switching reaches every file in turn, the one that format 3 set aside included", async () => {
+  await makePhone();
+  await preferences.set("recordsFile", "records-1768478400000.db");
+  await switchRecords("empty");
+  const visited = [];
+  for (let step = 0; step < 3; step++) {
+    await switchRecords("setAside");
+    visited.push((await recordsFiles()).inUse);
+  }
+  expect(visited).toEqual([
+    "records.db",
+    "records-1768478400000.db",
+    "records-3.db",
+  ]);
 });

@@ -8,8 +8,6 @@ import { SPACE } from "@/theme/tokens";
 import { NotSavedNote } from "../trouble/SavingNotes";
 import { goBack } from "./goBack";
 
-export { NotSavedNote };
-
 /** A titled page with a way back. */
 export function Screen({
   title,

@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "@/components/ui/Toasts";
@@ -7,8 +8,9 @@ import { useAppSelector } from "@/state/hooks";
 export function LossToast() {
   const { t } = useTranslation();
   const loss = useAppSelector((state) => state.status.loss);
+  const atTable = usePathname() === "/table";
   useEffect(() => {
-    if (loss) toast(t("storage.lost"));
-  }, [loss, t]);
+    if (loss && atTable) toast(t("storage.lost"));
+  }, [loss, atTable, t]);
   return null;
 }

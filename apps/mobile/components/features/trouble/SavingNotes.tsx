@@ -19,12 +19,13 @@ const adviceOn = (failure: Failure) =>
 
 function RelaunchButton() {
   const { t } = useTranslation();
+  const relaunch = useContext(RelaunchContext);
   return (
     <Button
       testID="relaunch"
       icon="refresh-cw"
       label={t("storage.relaunch")}
-      onPress={useContext(RelaunchContext)}
+      onPress={() => relaunch()}
     />
   );
 }

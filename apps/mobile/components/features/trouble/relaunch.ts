@@ -1,4 +1,4 @@
 import { createContext } from "react";
 
-/** Closes the records and starts the app afresh. */
-export const RelaunchContext = createContext(() => {});
+/** Closes the records and starts the app afresh, at `path` or where it is. */
+export const RelaunchContext = createContext((_path?: "/") => {});

@@ -18,7 +18,9 @@ export function useOtherRecords() {
     // A second tap would switch straight back.
     if (isSwitching.current) return;
     isSwitching.current = true;
-    switchRecords(records).catch(console.warn).then(relaunch);
+    switchRecords(records)
+      .catch(console.warn)
+      .then(() => relaunch("/"));
   }
 
   return { hasSetAside, switchTo };
