@@ -10,20 +10,16 @@ import {
   UPCARDS,
 } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
-import { Text, type TextStyle, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Direction } from "@/components/ui/Direction";
-import { RADIUS } from "@/theme/tokens";
-import { typeStyle } from "@/theme/typography";
-import { styleEach, themed } from "@/theme/useSkin";
+import { FONTS } from "@/theme/tokens";
+import { type Skin, styleEach, useSkin } from "@/theme/useSkin";
 import { PLAY_TONES } from "../common/tones";
 import { handLabel, spotText } from "./adviceWords";
+import { ChartCell } from "./ChartCell";
+import { CELL_HEIGHT } from "./cellLook";
 
-const CELL_HEIGHT = 22;
 const GAP = 2;
-/** League Spartan sits high on its line. */
-const TEXT_DROP = 2;
-/** Beyond this, eleven columns no longer hold "Dh" or "10" on one line. */
-const MAX_TEXT_SCALE = 1.3;
 
 /** The letters that printed charts use in every language. */
 export const PLAY_LETTERS: Record<Play, string> = {
@@ -56,7 +52,22 @@ function shownFigure({ kind, figure }: ChartRow): number {
   );
 }
 
-/** Each of its 132 cells is one bare Text with one ready style and no string to look up. */
+function looksIn(skin: Skin) {
+  const bold = (color: string, backgroundColor?: string) => ({
+    color,
+    backgroundColor,
+    fontFamily: FONTS.bold,
+  });
+  return {
+    heading: { color: skin.muted, fontFamily: FONTS.regular },
+    lit: bold(skin.text),
+    marked: bold(skin.onMain, skin.main),
+    ...styleEach(PLAY_TONES, (tone) =>
+      bold(skin.tones[tone].ink, skin.tones[tone].tint),
+    ),
+  };
+}
+
 export function ChartGrid({
   kind,
   rules,
@@ -69,7 +80,7 @@ export function ChartGrid({
   marked: PlayAdvice | null;
 }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const looks = looksIn(useSkin());
   const kindWord = t(`chart.kind.${kind}`);
   const dealerWord = t("row.dealer");
   const mark = marked?.row.kind === kind ? marked : null;
@@ -83,17 +94,17 @@ export function ChartGrid({
       ? `${spotText(t, mark)} ${playWords[mark.play]}. ${t("chart.current")}`
       : `${kindWord} ${hand}, ${dealerWord} ${pipsLabel(upcard)}: ${plays.map((each) => playWords[each]).join(" / ")}`;
     return (
-      <Text
+      <ChartCell
         key={upcard}
         testID={isMarked ? "chart-current" : undefined}
         role="cell"
-        aria-label={label}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        style={isMarked ? styles.marked : styles[play]}
-      >
-        {PLAY_LETTERS[play] +
-          (fallback ? PLAY_LETTERS[fallback].toLowerCase() : "")}
-      </Text>
+        label={label}
+        look={isMarked ? looks.marked : looks[play]}
+        text={
+          PLAY_LETTERS[play] +
+          (fallback ? PLAY_LETTERS[fallback].toLowerCase() : "")
+        }
+      />
     );
   }
 
@@ -102,20 +113,19 @@ export function ChartGrid({
     role: "columnheader" | "rowheader",
     lit: boolean,
   ) => (
-    <Text
+    <ChartCell
       key={text}
       role={role}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[styles[role], lit && styles.lit]}
-    >
-      {text}
-    </Text>
+      wide={role === "rowheader"}
+      look={lit ? looks.lit : looks.heading}
+      text={text}
+    />
   );
 
   return (
     <Direction dir="ltr" role="table" aria-label={kindWord} style={styles.grid}>
       <View role="row" style={styles.line}>
-        <Text role="cell" style={styles.rowheader} />
+        <ChartCell role="cell" wide look={looks.heading} text="" />
         {UPCARDS.map((upcard) =>
           heading(pipsLabel(upcard), "columnheader", upcard === mark?.upcard),
         )}
@@ -133,36 +143,10 @@ export function ChartGrid({
   );
 }
 
-const useStyles = themed((skin) => {
-  const face = { size: 13, line: CELL_HEIGHT - TEXT_DROP };
-  const bold = typeStyle({ ...face, bold: true }, true);
-  const plain: TextStyle = {
-    ...typeStyle(face, true),
-    flex: 1,
-    top: 0,
-    paddingTop: TEXT_DROP,
-    textAlign: "center",
-    color: skin.muted,
-  };
-  const filled = (color: string, backgroundColor: string): TextStyle => ({
-    ...plain,
-    fontFamily: bold.fontFamily,
-    borderRadius: RADIUS.card,
-    color,
-    backgroundColor,
-  });
-  return {
-    grid: {
-      gap: GAP,
-      minHeight: (FIGURES.hard.length + 1) * (CELL_HEIGHT + GAP),
-    },
-    line: { flexDirection: "row", gap: GAP },
-    columnheader: plain,
-    rowheader: { ...plain, flex: 1.5 },
-    lit: { fontFamily: bold.fontFamily, color: skin.text },
-    marked: filled(skin.onMain, skin.main),
-    ...styleEach(PLAY_TONES, (tone) =>
-      filled(skin.tones[tone].ink, skin.tones[tone].tint),
-    ),
-  };
+const styles = StyleSheet.create({
+  grid: {
+    gap: GAP,
+    minHeight: (FIGURES.hard.length + 1) * (CELL_HEIGHT + GAP),
+  },
+  line: { flexDirection: "row", gap: GAP },
 });
