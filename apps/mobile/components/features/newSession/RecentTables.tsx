@@ -4,13 +4,13 @@ import { Line, layout, usePanelStyles } from "@/components/ui/Panel";
 import { Txt } from "@/components/ui/Txt";
 import { Touch } from "@/components/ui/tap/Touch";
 import { useFormats } from "@/i18n/LanguageProvider";
-import { loadRecentTables, returnToTable } from "@/state/draft/recentThunks";
+import { useRecentTablesQuery } from "@/state/draft/queries";
+import { returnToTable } from "@/state/draft/recentThunks";
 import { isSameTable, selectDraftRules } from "@/state/draft/selectors";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { type RecentTable, TABLE_KEYS } from "@/storage/recentTables";
 import { RADIUS, SPACE, TARGET } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
-import { useLoaded } from "../common/useLoaded";
 import { valueLabel } from "../rules/ruleWords";
 
 /** Shown once there is a choice: the form already holds the latest table. */
@@ -21,7 +21,7 @@ export function RecentTables() {
   const { panel } = usePanelStyles();
   const dispatch = useAppDispatch();
   const drafted = useAppSelector(selectDraftRules);
-  const tables = useLoaded(loadRecentTables).value ?? [];
+  const tables = useRecentTablesQuery().data ?? [];
   if (tables.length < 2) return null;
 
   const differing = TABLE_KEYS.filter(
