@@ -144,3 +144,24 @@ test("the chart opens with no cards, and marks no cell for a split ace", async (
   await expect(player.at("chart-reason")).toContainText("Stand · Soft 17 v 5.");
   await expect(player.at("chart-current")).toHaveCount(0);
 });
+
+test("a split in one box leaves another its insurance, surrender and unchecked cell", async ({
+  player,
+}) => {
+  await player.sitDown();
+  await player.tap(
+    "open-rules",
+    "rule-peek-never",
+    "rule-surrender-true",
+    "confirm-all",
+    "back",
+  );
+  await player.tap("stake-chip", "boxes-2", "form-submit");
+  await player.deal("dealer", "A");
+  await player.deal("me", "9 8 9 8");
+  await player.tap("split", "hand-3");
+  await expect(player.at("advice")).toHaveText("Surrender");
+  await expect(player.at("advice-reason")).toHaveText(
+    "8,8 v A. Decline insurance. Dealer hasn't checked for blackjack.",
+  );
+});
