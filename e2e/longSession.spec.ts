@@ -53,7 +53,8 @@ test("scrolling through 2,000 rounds reaches the first and mounts only the rows 
       await new Promise(requestAnimationFrame);
       most = Math.max(most, rows().length);
     }
-    while (!rows().at(-1).ariaLabel.startsWith("Round 1.")) await scroll(997);
+    while (rows().at(-1).querySelector("[dir]").textContent !== "Round 1")
+      await scroll(997);
     while (list.scrollTop > 0) await scroll(-997);
     return most;
   });

@@ -74,29 +74,19 @@ function ResolveLine({ round: { id, stake, claimed } }: { round: RoundLine }) {
 export function RoundRow({ round }: { round: RoundLine }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const words = useResultWords();
-  const { id, number, payout, hands, dealer } = round;
+  const { id, number, payout } = round;
   const result = resultNameOf(round.result, round);
-  const time = formats.time(round.createdAt);
-  const spoken = [
-    t("common.round", { number }),
-    time,
-    `${t("row.me")} ${hands.map((hand) => hand.join(", ")).join(" / ")}`,
-    `${t("row.dealer")} ${dealer.join(", ")}`,
-    words.headline(result, payout),
-  ];
   return (
     <>
       <Touch
         testID="history-round"
-        aria-label={spoken.join(". ")}
         onPress={() => openRound(id)}
         style={[layout.line, styles.row]}
       >
         <View style={styles.place}>
           <Txt variant="smallStrong">{t("common.round", { number })}</Txt>
           <Txt variant="fine" ink="muted">
-            {time}
+            {formats.time(round.createdAt)}
           </Txt>
         </View>
         <Matchup round={round} />
