@@ -73,6 +73,18 @@ test.describe("the browser's Back", () => {
     await expect(gap).toBeVisible();
   });
 
+  test("leads Home from the screen that a sheet put in the Table's place", async ({
+    page,
+    player,
+  }) => {
+    await player.finish("loss");
+    await player.tap("end-session", "confirm");
+    await expect(page).toHaveURL(/session/);
+    await page.goBack();
+    await expect(player.at("home-new-session")).toBeVisible();
+    await expect(page).toHaveURL("/");
+  });
+
   test("skips an ad and leaves the sheet beneath", async ({ page, player }) => {
     await player.finish("win", "win", "win", "win");
     await player.tap("watch-ad");
@@ -157,7 +169,7 @@ test("the keyboard stays in a sheet, and Escape returns it to the opener", async
     await page.keyboard.press(key);
     await expect(page.locator("[role=dialog]:focus-within")).toHaveCount(1);
   }
-  await page.keyboard.press("Escape");
+  await player.at("field-stake").press("Escape");
   await expect(sheet(page)).toBeHidden();
   await expect(player.at("end-session")).toBeFocused();
 });

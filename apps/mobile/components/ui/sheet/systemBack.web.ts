@@ -61,6 +61,11 @@ function onPopState(event: PopStateEvent) {
 }
 
 window.addEventListener("popstate", onPopState, { capture: true });
-window.addEventListener("keydown", ({ key }) => {
-  if (key === "Escape") dismissTopmost();
-});
+// A text field lets no key bubble.
+window.addEventListener(
+  "keydown",
+  ({ key, isComposing }) => {
+    if (key === "Escape" && !isComposing) dismissTopmost();
+  },
+  { capture: true },
+);
