@@ -5,7 +5,7 @@ const CODES = readdirSync("apps/mobile/i18n/locales").map((file) =>
   file.replace(".json", ""),
 );
 
-/** Text that leaves its control, keys that are small or off the screen, and any scrolling. */
+/** Text that touches or leaves the edge of its control, keys that are small or off the screen, and any scrolling. */
 function misfits() {
   const shown = (selector) =>
     [...document.querySelectorAll(selector)].filter(
@@ -13,7 +13,7 @@ function misfits() {
     );
   const found = [];
   for (const control of shown(
-    "button, [role=switch], [role=tab], [data-testid=bust]",
+    "button, [role=switch], [role=radio], [role=status], [data-testid=bust]",
   )) {
     const box = control.getBoundingClientRect();
     const range = document.createRange();
@@ -21,8 +21,8 @@ function misfits() {
       range.selectNodeContents(text);
       const ink = range.getBoundingClientRect();
       if (
-        ink.left < box.left - 1 ||
-        ink.right > box.right + 1 ||
+        (ink.width > 0 && ink.left < box.left + 1) ||
+        ink.right > box.right - 1 ||
         text.getBoundingClientRect().top < box.top ||
         text.getBoundingClientRect().bottom > box.bottom + 2
       )
@@ -42,25 +42,39 @@ function misfits() {
   return scrolls ? [...found, "scrolls"] : found;
 }
 
+const placesOf = (keys) =>
+  keys.map((key) => JSON.stringify(key.getBoundingClientRect()));
+
+// biome-ignore format: one state a line
+const STATES = [
+  "finish-round result-unresolved",
+  "dA m10 m5",
+  "table-insured m5 d7",
+  "m6 d6 m5",
+  "ask-yes m3 d10 d4",
+  "ask-yes",
+  "save-round bust plan-monthly dA m8 m8",
+  "split m3",
+  "next-hand mK hand-1 m10",
+  "new-shoe confirm",
+];
+
 for (const code of CODES)
   test.describe(code, () => {
     test.use({ locale: code, deviceScaleFactor: 1.5 });
-    test("the Table fits 360 × 616", async ({ page, player }, info) => {
+    test("the Table fits 360 × 616", async ({ page, player }) => {
       await player.sitDown();
       await expect(page.locator("html")).toHaveAttribute("lang", code);
       const found = await page.evaluate(misfits);
-      await player.finish("unresolved");
-      found.push(...(await page.evaluate(misfits)));
-      await player.buyVip();
-      await player.tap(
-        "key-dealer-A",
-        "key-me-8",
-        "key-me-8",
-        "split",
-        "key-me-3",
-      );
-      found.push(...(await page.evaluate(misfits)));
-      await page.screenshot({ path: info.outputPath(`table-${code}.png`) });
+      const places = await player.at(/^key-/).evaluateAll(placesOf);
+      for (const taps of STATES) {
+        await player.enter(taps);
+        await expect(player.at("key-me-A")).toBeVisible();
+        found.push(...(await page.evaluate(misfits)));
+        expect(await player.at(/^key-/).evaluateAll(placesOf), taps).toEqual(
+          places,
+        );
+      }
       expect([...new Set(found)]).toEqual([]);
       const [ace, seven] = [
         await player.at("key-me-A").boundingBox(),
@@ -95,7 +109,7 @@ for (const code of CODES)
       await expect(player.at("shoe-started-earlier")).toBeVisible();
       expect(await page.evaluate(misfits)).toEqual([]);
       await player.tap("shoe-started-earlier");
-      await expect(player.at("shoe-started-here")).toBeVisible();
+      await expect(player.at("remove-shuffle")).toBeVisible();
       expect(await page.evaluate(misfits)).toEqual([]);
     });
   });

@@ -26,17 +26,12 @@ test("mistakes are mended: a rank, a row, a round and a missed shuffle", async (
     "back",
   );
   await expect(player.at("cards-seen")).toHaveText("3 / 312 seen");
-  await expect(player.at("round-result")).toContainText("Balance 500");
+  await expect(player.at("table-balance")).toHaveText("500");
   await player.tap("undo", "undo");
   await expect(player.at("cards-seen")).toHaveText("7 / 312 seen");
-  await player.tap(
-    "key-me-2",
-    "end-session",
-    "finish-first",
-    "result-loss",
-    "home-history",
-  );
-  await expect(player.at("history-session")).toHaveText([/3 rounds−20/]);
+  await player.tap("key-me-2", "end-session", "finish-first", "result-loss");
+  await expect(player.at("session-balance")).toHaveText("480");
+  await expect(player.at("history-round")).toHaveCount(3);
 });
 
 test("a New shoe tapped a round late is moved back", async ({ player }) => {
@@ -66,19 +61,20 @@ test("a long row shows its newest card in the frame that first draws it", async 
   player,
 }) => {
   await player.sitDown();
-  await player.deal("others", "2 3 4 5 6 7 8 9 10");
+  await player.deal("others", "A 2 3 4 5 6 7 8 9 10 J");
   const firstDrawn = await page.evaluateHandle(() => {
     const cards = () => document.querySelectorAll("[data-testid=card-others]");
     const look = (resolve) =>
-      cards()[9]
-        ? resolve(cards()[9].getBoundingClientRect().right)
+      cards()[11]
+        ? resolve(cards()[11].getBoundingClientRect().right)
         : requestAnimationFrame(() => look(resolve));
     return { right: new Promise(look) };
   });
   await player.tap("key-others-K");
   expect(await firstDrawn.evaluate(({ right }) => right)).toBeLessThan(360);
-  await expect(player.at("newest-others")).toBeInViewport({ ratio: 1 });
-  await expect(player.at("count-others")).toHaveText("10 cards");
+  await expect(player.at("card-others").last()).toBeInViewport({ ratio: 1 });
+  await expect(player.at("count-others")).toHaveText("12 cards");
+  await expect(player.at("more-others")).toHaveText("+3");
 });
 
 test("Undo names a finished round that it would change, and moves no key", async ({

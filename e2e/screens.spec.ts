@@ -33,11 +33,15 @@ test("History marks only the active session", async ({ player }) => {
   ]);
 });
 
-test("ending a session leaves its result on Home", async ({ player }) => {
+test("ending a session leads to its review, and leaves its result on Home", async ({
+  player,
+}) => {
   await player.sitDown();
   await player.finish("blackjack");
   await player.tap("end-session", "confirm");
-  await expect(player.at("home-last-result")).toHaveText("Net result +15");
+  await expect(player.at("session-balance")).toHaveText("515");
+  await player.tap("back");
+  await expect(player.at("home-last-result")).toHaveText("+15");
 });
 
 test("a name of 80 letters with no space stays on the screen", async ({

@@ -1,5 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 
+const ROWS = { d: "dealer", m: "me", o: "others" };
+
 /** Drives the app by its test ids, as a finger would. */
 export function playerOn(page) {
   const at = (id) => page.getByTestId(id).filter({ visible: true });
@@ -11,6 +13,29 @@ export function playerOn(page) {
     tap,
     async deal(row, ranks) {
       await tap(...ranks.split(" ").map((rank) => `key-${row}-${rank}`));
+    },
+    /** Test ids, with "d6", "mA" and "o10" short for the three rows' keys. */
+    async enter(taps) {
+      const keyOf = (_, row, rank) => `key-${ROWS[row]}-${rank}`;
+      await tap(
+        ...taps
+          .trim()
+          .split(" ")
+          .map((id) => id.replace(/^([dmo])([\dAJQK]+)$/, keyOf)),
+      );
+    },
+    async followTutorial(until) {
+      await expect(at("tutorial-step")).toBeVisible();
+      while (!(await at(until).count())) {
+        const next = (await at("tutorial-next").count())
+          ? "tutorial-next"
+          : "tutorial-target";
+        const text = await at("tutorial-step").textContent();
+        await expect(at(next)).toBeInViewport({ ratio: 0.95 });
+        await tap(next);
+        await expect(page.getByText(text)).toHaveCount(0);
+        await expect(at("tutorial-step").or(at(until)).first()).toBeVisible();
+      }
     },
     async startSession(fields = {}) {
       await tap("home-new-session");

@@ -26,9 +26,11 @@ export function shuffledShoe({ oneOf }, ranks = RANKS) {
 /**
  * Plays one round. `taps` is what a careful player enters: a card as `{ row, rank, hand }`, or the name of
  * a button or hand. `gain` is what their pile of chips has gained. No bets means sitting out.
+ * `turns` gives, by the tap that it comes before, the cards, upcard and hands in the box of each decision.
  */
 export function playRound({ chance }, shoe, { bets, others, rules }) {
   const taps = [];
+  const turns = new Map();
   let pile = 0;
   const takeChips = (amount) => {
     pile -= amount;
@@ -63,9 +65,10 @@ export function playRound({ chance }, shoe, { bets, others, rules }) {
   function play(hand) {
     const { cards, box } = hand;
     if (cards.length === 1) return hit(hand);
-    const fresh = cards.length === 2;
+    turns.set(taps.length, [[...cards], dealer[0], inBox(hand).length]);
+    const twoCards = cards.length === 2;
     if (
-      fresh &&
+      twoCards &&
       worth(cards[0]) === worth(cards[1]) &&
       inBox(hand).length < 4 &&
       chance(0.7)
@@ -77,7 +80,12 @@ export function playRound({ chance }, shoe, { bets, others, rules }) {
         chips: [takeChips(bets[box])],
       });
       taps.push("split");
-    } else if (fresh && hard(cards) <= 11 && total(cards) < 19 && chance(0.5)) {
+    } else if (
+      twoCards &&
+      hard(cards) <= 11 &&
+      total(cards) < 19 &&
+      chance(0.5)
+    ) {
       hand.chips.push(takeChips(bets[box]));
       const index = hands.indexOf(hand);
       const last = hands[taps.at(-1).hand];
@@ -86,7 +94,7 @@ export function playRound({ chance }, shoe, { bets, others, rules }) {
       taps.push("double");
       hit(hand);
     } else if (
-      fresh &&
+      twoCards &&
       rules.surrender &&
       inBox(hand).length === 1 &&
       chance(0.1)
@@ -129,5 +137,5 @@ export function playRound({ chance }, shoe, { bets, others, rules }) {
     for (const [place, chip] of hand.chips.entries())
       pile += paidFor(hand, chip, place);
   if (natural(dealer)) for (const chip of insurance) pile += 3 * chip;
-  return { taps, hands, gain: pile };
+  return { taps, turns, hands, gain: pile };
 }

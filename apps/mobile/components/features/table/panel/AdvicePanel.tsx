@@ -105,7 +105,7 @@ export function AdvicePanel({ onChart }: { onChart: () => void }) {
           {text}
         </SizedTxt>
       </View>
-      <ChartButton lit={!!tone} onPress={onChart} />
+      <ChartButton whole lit={!!tone} onPress={onChart} />
     </View>
   );
 }

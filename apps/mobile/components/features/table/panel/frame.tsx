@@ -23,22 +23,25 @@ export function useTextRoom(...beside: Share[]) {
   return { width: (width - taken) / textScale, height: panel / textScale - 6 };
 }
 
-/** In the corner of every panel. */
+/** In the corner of every panel. `whole` makes all of the panel its target. */
 export function ChartButton({
   lit,
+  whole,
   onPress,
 }: {
   lit?: boolean;
+  whole?: boolean;
   onPress: () => void;
 }) {
   const { t } = useTranslation();
+  const frames = usePanelFrames();
   const { onLit, muted } = useSkin();
   return (
     <Touch
       testID="open-chart"
       aria-label={t("chart.title")}
       onPress={onPress}
-      style={usePanelFrames().chart}
+      style={[frames.chart, whole && frames.whole]}
     >
       <Icon name="grid" size={16} color={lit ? onLit : muted} />
     </Touch>
@@ -69,6 +72,7 @@ export const usePanelFrames = themed((skin) => ({
     padding: 8,
     alignItems: "flex-end",
   },
+  whole: { width: "100%", height: "100%" },
   ...styleEach(skin.lit, (fill) => ({
     borderColor: skin.dark ? fill : skin.onLit,
     backgroundColor: fill,
