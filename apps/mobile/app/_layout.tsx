@@ -1,5 +1,6 @@
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
+import { Provider } from "react-redux";
 import { AdPlaceholder } from "@/components/features/ads/AdPlaceholder";
 import { LossToast } from "@/components/features/trouble/LossToast";
 import { RelaunchContext } from "@/components/features/trouble/relaunch";
@@ -9,7 +10,6 @@ import { Appearance } from "@/launch/Appearance";
 import { LaunchTrouble } from "@/launch/LaunchTrouble";
 import { Routes } from "@/launch/Routes";
 import { useLaunch } from "@/launch/useLaunch";
-import { StoreProvider } from "@/state/StoreProvider";
 
 export const unstable_settings = {
   anchor: "(play)",
@@ -37,11 +37,11 @@ export default function RootLayout() {
           {launched.failure ? (
             <LaunchTrouble {...launched.failure} />
           ) : (
-            <StoreProvider store={launched.store}>
+            <Provider store={launched.store}>
               <Routes />
               <AdPlaceholder ads={launched.ads} />
               <LossToast />
-            </StoreProvider>
+            </Provider>
           )}
         </RelaunchContext>
       </Appearance>

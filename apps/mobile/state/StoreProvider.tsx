@@ -1,1 +1,0 @@
-export { Provider as StoreProvider } from "react-redux";
