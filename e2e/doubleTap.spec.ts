@@ -6,10 +6,19 @@ test.beforeEach(({ page }) => page.clock.install());
 /** With the clock still, two taps are a double tap on any machine. */
 const stopClock = (page) => page.clock.pauseAt(Date.now() + 60_000);
 
+/** Returns a tap on that spot, which gives the test id of what it hits. */
 async function fingerOver(page, control, across = 0.5) {
   await control.tap({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
-  return () => page.touchscreen.tap(x + width * across, y + height / 2);
+  const point = [x + width * across, y + height / 2];
+  return async () => {
+    const hit = await page.evaluate(
+      (at) => document.elementFromPoint(...at).dataset.testid,
+      point,
+    );
+    await page.touchscreen.tap(...point);
+    return hit;
+  };
 }
 
 async function doubleTap(page, control, { across, opens } = {}) {
@@ -19,7 +28,8 @@ async function doubleTap(page, control, { across, opens } = {}) {
   await page.clock.runFor(100);
   if (opens) await expect(opens).toBeVisible();
   else await expect(control).toBeHidden();
-  await tap();
+  // What lies beneath depends on the screen's size, so the tap must reach none of it.
+  expect(await tap()).toBe("stray-tap-guard");
   await page.clock.resume();
 }
 
