@@ -100,7 +100,7 @@ test("no address shows a profile's screen after signing out", async ({
   await page.goBack();
   await expect(player.at("home-balance")).toBeHidden();
   for (const file of readdirSync("apps/mobile/app/(play)")) {
-    await page.goto(`/${file.replace(/(index)?\.tsx$/, "")}`);
+    await page.goto(`/${file.replace(/(index|_layout)?\.tsx$/, "")}`);
     await expect(player.at("signin-guest")).toBeVisible();
   }
 });

@@ -61,8 +61,10 @@ test("the next step takes the advice's tone", async ({ player }) => {
   ]) {
     await player.enter(taps);
     const tone = await player.at("open-chart").locator("..").evaluate(fill);
-    for (const id of ["split", "next-hand", "double"])
-      expect((await player.at(id).evaluate(fill)) === tone).toBe(id === lit);
+    for (const button of await player.at(/^(split|next-hand|double)$/).all())
+      expect((await button.evaluate(fill)) === tone).toBe(
+        (await button.getAttribute("data-testid")) === lit,
+      );
   }
 });
 
