@@ -69,6 +69,26 @@ test("a screen that can't be drawn shows its error and a way Home", async ({
   await expect(player.at("history-round")).toHaveCount(1);
 });
 
+test("when Home itself can't be drawn, the Table is still a tap away", async ({
+  page,
+  player,
+}) => {
+  await player.sitDown();
+  await page.addInitScript(() => {
+    Intl.NumberFormat = class extends Intl.NumberFormat {
+      format(amount) {
+        if (!window.isMended) throw new RangeError("Invalid amount");
+        return super.format(amount);
+      }
+    };
+  });
+  await player.restart();
+  await expect(player.at("error-detail")).toContainText("Invalid amount");
+  await page.evaluate("window.isMended = true");
+  await player.tap("crash-play", "key-me-A");
+  await expect(player.at("card-me")).toHaveText(["A"]);
+});
+
 test("other browsers aren't told to use the Home Screen", async ({
   player,
 }) => {

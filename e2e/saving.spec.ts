@@ -132,3 +132,21 @@ for (const [fault, damage, cause] of [
     await expect(player.at("shoe-badge")).toContainText("Shoe incomplete");
     await allWritten(page);
   });
+
+test("a journal that outgrows its file marks the shoe", async ({
+  page,
+  player,
+}) => {
+  const worker = page
+    .workers()
+    .find((each) => each.url().includes("journalWorker"));
+  // Blank lines, so that nothing but the overflow is wrong with it.
+  await worker.evaluate((name) => {
+    const data = { name, text: "\n".repeat(2_000_000), replaces: false };
+    self.dispatchEvent(new MessageEvent("message", { data }));
+  }, JOURNAL);
+  await page.reload();
+  await expect(player.at("card-me")).toHaveText(["7", "9"]);
+  await expect(player.at("shoe-badge")).toContainText("Shoe incomplete");
+  await expect(player.at("toast")).toContainText("couldn't be saved");
+});

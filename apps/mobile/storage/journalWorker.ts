@@ -38,9 +38,10 @@ async function open(name: string) {
 self.onmessage = ({ data }: MessageEvent<JournalMessage>) => {
   const at = data.replaces ? 0 : end;
   const oldEnd = end;
-  // A line that doesn't fit is cut short, which tells the next launch that something is missing.
   end = at + encoder.encodeInto(data.text, contents.subarray(at)).written;
   contents.fill(0, end, oldEnd);
+  // A full file ends in a bad line, which tells the next launch that something is missing.
+  if (end === RESERVED_BYTES) contents.set(encoder.encode("!"), end - 1);
   if (state === "closed") open(data.name);
   if (state === "inStep")
     file?.write(contents.subarray(at, Math.max(end, oldEnd)), { at });
