@@ -15,7 +15,6 @@ import {
   resolveLanguage,
   type Strings,
 } from "./languages";
-import { UNTRANSLATED } from "./untranslated";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -42,8 +41,6 @@ function translatorFor(code: LanguageCode) {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  for (const strings of UNTRANSLATED)
-    instance.addResourceBundle(code, "translation", strings, true, true);
   return instance;
 }
 

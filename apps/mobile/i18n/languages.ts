@@ -1,7 +1,6 @@
 import type en from "./locales/en.json";
-import type { Untranslated } from "./untranslated";
 
-export type Strings = typeof en & Untranslated;
+export type Strings = typeof en;
 
 type Language = {
   name: string;

@@ -75,7 +75,6 @@ export function Table({
   const [sheet, open] = useState<OpenSheet | null>(null);
   const { refused, refuse, dismiss } = useRefusedCards();
   const lastRefused = refused.at(-1);
-  const openNewShoe = () => open({ kind: "newShoe", refused });
   useScreenAwake();
 
   const record: OnKey = (row, rank) => {
@@ -83,6 +82,13 @@ export function Table({
     if (refusal) refuse({ row, rank });
     return !refusal;
   };
+
+  function recordRefused() {
+    for (const { row, rank } of refused) record(row, rank);
+  }
+
+  const openNewShoe = () =>
+    open({ kind: "newShoe", refused, onPlaced: recordRefused });
 
   return (
     <Page

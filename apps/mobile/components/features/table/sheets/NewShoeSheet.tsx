@@ -1,4 +1,4 @@
-import { FULL_CREDITS, rowsOf } from "@blackjack/rules";
+import { cardsOfHand, FULL_CREDITS, ranksOf } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { FormError, Note } from "@/components/ui/Note";
@@ -11,8 +11,6 @@ import { selectEntitlement } from "@/state/entitlement/selectors";
 import { useVip } from "@/state/entitlement/useVip";
 import { useAppSelector } from "@/state/hooks";
 import type { Attempt } from "@/state/records/commit";
-import { recordCard } from "@/state/table/cardThunks";
-import { OPEN_ROUND } from "@/state/table/roundView";
 import {
   removeShuffle,
   shuffleAfterRound,
@@ -41,7 +39,7 @@ function EarlierRound({ onPress }: { onPress: () => void }) {
         detail={`${formats.time(createdAt)} · ${wordsFor({ result, payout, deal }).headline}`}
         onPress={onPress}
       >
-        <CardFaces ranks={rowsOf(deal.cards, 1).hands.flat()} />
+        <CardFaces ranks={ranksOf(cardsOfHand(deal, 0))} />
       </Tile>
     )
   );
@@ -65,12 +63,14 @@ function Refill() {
   );
 }
 
-/** `refused` cards are recorded once the shuffle is placed. */
+/** `refused` cards are waiting for the shuffle to be placed. */
 export function NewShoeSheet({
   refused,
+  onPlaced,
   onClose,
 }: {
   refused: readonly RefusedCard[];
+  onPlaced: () => void;
   onClose: () => void;
 }) {
   const { t } = useTranslation();
@@ -83,8 +83,7 @@ export function NewShoeSheet({
 
   function startAt(roundId: string) {
     choose(startShoeAt(roundId));
-    for (const { row, rank } of refused)
-      attempt(recordCard(OPEN_ROUND, row, rank));
+    onPlaced();
   }
 
   return (

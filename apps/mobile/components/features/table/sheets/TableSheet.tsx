@@ -36,7 +36,7 @@ export type OpenSheet =
   | ResultRequest
   | { kind: "card"; card: CardEntry }
   | { kind: "blocked"; asUnresolved: Attempt }
-  | { kind: "newShoe"; refused: readonly RefusedCard[] }
+  | { kind: "newShoe"; refused: readonly RefusedCard[]; onPlaced(): void }
   | { kind: "end"; roundId: string }
   | { kind: "chart" | "stake" | "shoe" | "removeRound" | "notSaved" };
 
@@ -106,7 +106,13 @@ export function TableSheet({
     case "shoe":
       return <ShoeSheet onRound={links.round} onClose={close} />;
     case "newShoe":
-      return <NewShoeSheet refused={sheet.refused} onClose={close} />;
+      return (
+        <NewShoeSheet
+          refused={sheet.refused}
+          onPlaced={sheet.onPlaced}
+          onClose={close}
+        />
+      );
     case "end":
       return (
         <EndSheet

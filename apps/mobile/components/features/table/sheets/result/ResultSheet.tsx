@@ -66,6 +66,11 @@ export function ResultSheet({
       onClose={onClose}
       footer={
         <>
+          {settlement.insurance === null && (
+            <Txt variant="small" ink="gold" centered>
+              {t("finish.insuranceOpen")}
+            </Txt>
+          )}
           <ResultButtons
             form={form}
             onChoose={(ending) => save({ ending, secondDeal })}

@@ -70,7 +70,6 @@ export function ExtraLine({ form }: { form: ResultForm }) {
   ];
   return (
     <>
-      <Field {...form.fieldProps("extra")} testID="field-extra" label={label} />
       <Line>
         <View style={layout.fill}>
           <Segments
@@ -85,6 +84,12 @@ export function ExtraLine({ form }: { form: ResultForm }) {
           amount={form.isValid ? form.deal.extra : null}
         />
       </Line>
+      <Field
+        {...form.fieldProps("extra")}
+        testID="field-extra"
+        label={label}
+        autoFocus={form.round.extra === 0}
+      />
     </>
   );
 }
