@@ -140,7 +140,13 @@ export function TableHeader({
 }
 
 const styles = StyleSheet.create({
-  progress: { flex: 1, minHeight: TARGET, justifyContent: "center" },
+  progress: {
+    flex: 1,
+    paddingHorizontal: 2,
+    minWidth: 100,
+    minHeight: TARGET,
+    justifyContent: "center",
+  },
   count: { flexDirection: "row", alignItems: "center", gap: 2 },
   shrinking: { flexShrink: 1 },
   track: {
@@ -158,7 +164,7 @@ const styles = StyleSheet.create({
     marginStart: SPACE.xs,
     justifyContent: "center",
   },
-  beside: { maxWidth: "33%" },
+  beside: { maxWidth: "33%", flexShrink: 1 },
   below: { flexGrow: 1, flexShrink: 1 },
   chips: { flexDirection: "row", paddingEnd: SPACE.xs },
 });
