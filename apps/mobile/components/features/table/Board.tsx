@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { layout } from "@/components/ui/Panel";
 import { QuickTapSurface } from "@/components/ui/tap/QuickTap";
 import { QuickTapScroller } from "@/components/ui/tap/QuickTapScroller";
+import { LayoutBoundary } from "./LayoutBoundary";
 import { GUTTER, MetricsContext, useScreenMetrics } from "./metrics";
 import type { OnCard } from "./rows/CardChips";
 import { DealerStrip } from "./rows/DealerStrip";
@@ -37,8 +38,10 @@ export function Board({
           <Row row="dealer" onKey={onKey}>
             <DealerStrip onCard={onCard}>{onFelt}</DealerStrip>
           </Row>
-          <View style={[styles.panels, { gap, height: metrics.panel }]}>
-            {panels}
+          <View style={{ height: metrics.panel }}>
+            <LayoutBoundary style={[styles.panels, { gap }]}>
+              {panels}
+            </LayoutBoundary>
           </View>
           <Row row="me" onKey={onKey}>
             <MyStrip onCard={onCard} />

@@ -9,9 +9,12 @@ import { Touch, type TouchProps } from "@/components/ui/tap/Touch";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useAppSelector } from "@/state/hooks";
 import { SPACE, TARGET, type ToneName } from "@/theme/tokens";
-import { useSkin } from "@/theme/useSkin";
-import { useCrowded } from "@/theme/useTextScale";
+import { themed } from "@/theme/useSkin";
+import { useCrowded, useTextScale } from "@/theme/useTextScale";
+import { LayoutBoundary } from "./LayoutBoundary";
 import { useRound } from "./roundContext";
+
+const SEEN_HEIGHT = 14;
 
 function Chip({
   label,
@@ -32,27 +35,15 @@ function CardsSeen() {
     seen: seen.length,
     total: shoeSize(shoe.decks),
   }));
-  return (
-    <Txt testID="cards-seen" variant="fine" ink="muted" numberOfLines={1}>
-      {t("table.seen", counts)}
-    </Txt>
-  );
+  return t("table.seen", counts);
 }
 
 function ShoeProgress() {
-  const { border, tones } = useSkin();
   const share = useRound(
     ({ seen, shoe }) => seen.length / shoeSize(shoe.decks),
   );
   return (
-    <View style={[styles.track, { backgroundColor: border }]}>
-      <View
-        style={[
-          styles.dealt,
-          { width: `${share * 100}%`, backgroundColor: tones.purple.ink },
-        ]}
-      />
-    </View>
+    <View style={[useProgressStyles().dealt, { width: `${share * 100}%` }]} />
   );
 }
 
@@ -77,6 +68,8 @@ export function TableHeader({
     unconfirmed: unconfirmedIn(view.rules).length > 0,
   }));
   useAnnouncement(savingFails ? t("storage.notSaved") : undefined);
+  const textScale = useTextScale();
+  const { track } = useProgressStyles();
   const stacked = useCrowded();
   const place = stacked ? styles.below : styles.beside;
   const chips = (
@@ -129,12 +122,27 @@ export function TableHeader({
             </Txt>
             <Icon name="chevron-down" size={16} />
           </View>
-          <CardsSeen />
+          <View style={{ height: SEEN_HEIGHT * textScale }}>
+            <LayoutBoundary>
+              <Txt
+                testID="cards-seen"
+                variant="fine"
+                ink="muted"
+                numberOfLines={1}
+              >
+                <CardsSeen />
+              </Txt>
+            </LayoutBoundary>
+          </View>
         </Touch>
         {!stacked && chips}
       </TopBar>
       {stacked && <View style={styles.chips}>{chips}</View>}
-      <ShoeProgress />
+      <View style={track}>
+        <LayoutBoundary>
+          <ShoeProgress />
+        </LayoutBoundary>
+      </View>
     </>
   );
 }
@@ -149,15 +157,6 @@ const styles = StyleSheet.create({
   },
   count: { flexDirection: "row", alignItems: "center", gap: 2 },
   shrinking: { flexShrink: 1 },
-  track: {
-    height: 3,
-    marginTop: -3,
-    marginBottom: 3,
-    marginHorizontal: SPACE.s,
-    borderRadius: 2,
-    pointerEvents: "none",
-  },
-  dealt: { height: 3, borderRadius: 2 },
   chip: {
     minWidth: TARGET,
     minHeight: TARGET,
@@ -168,3 +167,16 @@ const styles = StyleSheet.create({
   below: { flexGrow: 1, flexShrink: 1 },
   chips: { flexDirection: "row", paddingEnd: SPACE.xs },
 });
+
+const useProgressStyles = themed((skin) => ({
+  track: {
+    height: 3,
+    marginTop: -3,
+    marginBottom: 3,
+    marginHorizontal: SPACE.s,
+    borderRadius: 2,
+    backgroundColor: skin.border,
+    pointerEvents: "none",
+  },
+  dealt: { height: 3, borderRadius: 2, backgroundColor: skin.tones.purple.ink },
+}));

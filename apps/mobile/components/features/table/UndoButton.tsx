@@ -16,9 +16,16 @@ import {
 } from "@/state/table/roundView";
 import { undo, undoAsUnresolved } from "@/state/undo/thunks";
 import type { UndoAction } from "@/storage/schema";
+import { TARGET } from "@/theme/tokens";
+import { useTextScale } from "@/theme/useTextScale";
 import { dockStyles, useDockShare } from "./DockButton";
+import { sizeToFit } from "./fitText";
+import { LayoutBoundary } from "./LayoutBoundary";
 import { useRound, useRoundId } from "./roundContext";
+import { SizedTxt } from "./SizedTxt";
 import type { OpenSheet } from "./sheets/TableSheet";
+
+const TITLE_WIDTH = 76;
 
 function stepText(
   t: TFunction,
@@ -66,23 +73,16 @@ function NextStep({
     step.type !== "correctRound" &&
     step.type !== "removeRound";
   return (
-    <Txt
-      testID="undo-step"
-      variant="fine"
-      ink="muted"
-      centered
-      numberOfLines={elsewhere ? 2 : 1}
-      style={styles.step}
-    >
-      {(elsewhere ? `${t("common.round", { number: roundNumber })}\n` : "") +
-        stepText(t, step)}
-    </Txt>
+    (elsewhere ? `${t("common.round", { number: roundNumber })}\n` : "") +
+    stepText(t, step)
   );
 }
 
 export function UndoButton({ open }: { open: (sheet: OpenSheet) => void }) {
   const { t } = useTranslation();
   const buttons = useButtonStyles();
+  const title = t("undo.button");
+  const textScale = useTextScale();
   const width = useDockShare(5);
   const store = useAppStore();
   const roundId = useRoundId();
@@ -119,18 +119,38 @@ export function UndoButton({ open }: { open: (sheet: OpenSheet) => void }) {
       disabled={!possible}
       repeats
       onTap={undoStep}
-      style={[dockStyles.button, buttons.outlined, width]}
+      style={[
+        dockStyles.button,
+        buttons.outlined,
+        width,
+        { minHeight: TARGET * textScale },
+      ]}
     >
-      <Txt variant="smallStrong" centered style={styles.title}>
-        {`${t("undo.button")} `}
-      </Txt>
-      <NextStep selectStep={selectStep} />
+      <LayoutBoundary style={styles.words}>
+        <SizedTxt
+          size={sizeToFit(title, TITLE_WIDTH, 12, 15)}
+          centered
+          style={styles.title}
+        >{`${title} `}</SizedTxt>
+        {possible && (
+          <Txt
+            testID="undo-step"
+            variant="fine"
+            ink="muted"
+            centered
+            numberOfLines={2}
+            style={styles.step}
+          >
+            <NextStep selectStep={selectStep} />
+          </Txt>
+        )}
+      </LayoutBoundary>
     </QuickTap>
   );
 }
 
-// Leaves room for two lines below, since a taller button would move the keys.
 const styles = StyleSheet.create({
+  words: { paddingHorizontal: 4, justifyContent: "center" },
   title: { lineHeight: 15 },
   step: { top: 0, lineHeight: 13 },
 });

@@ -35,3 +35,12 @@ export function useAttempt() {
     return !refusal;
   };
 }
+
+/** Words or a figure that follow the round, inside a text element that need not redraw with them. */
+export function RoundText({
+  of,
+}: {
+  of: (view: RoundView) => string | number;
+}) {
+  return useRound(of);
+}

@@ -60,7 +60,7 @@ export function AdvicePanel({ onChart }: { onChart: () => void }) {
   const frames = usePanelFrames();
   const styles = useStyles();
   const { roomy } = useMetrics();
-  const room = useTextRoom("wide");
+  const room = useTextRoom(["wide"]);
   const cards = useRound(({ spot }) => spot.cards);
   const spot = useRound(({ spot: { cards: _cards, ...rest } }) => rest);
   const { rules, state, tone } = useRound(({ rules, advice }) => ({

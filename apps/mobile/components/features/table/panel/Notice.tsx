@@ -42,7 +42,7 @@ export function Notice({
 }) {
   const frames = usePanelFrames();
   const { tones } = useSkin();
-  const { width, height } = useTextRoom(...beside);
+  const { width, height } = useTextRoom(beside);
   const below = notes.filter((note) => typeof note === "string");
   const heightAt = (size: number) =>
     [lead ?? "", ...below].reduce(

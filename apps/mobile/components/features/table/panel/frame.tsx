@@ -14,7 +14,7 @@ export const SHARES = { wide: 0.27, narrow: 0.2 } as const;
 export type Share = keyof typeof SHARES;
 
 /** The room for a panel's text, in the sizes that text is set in. */
-export function useTextRoom(...beside: Share[]) {
+export function useTextRoom(beside: readonly Share[]) {
   const { width, gap, panel, textScale } = useMetrics();
   const taken = beside.reduce(
     (sum, share) => sum + width * SHARES[share] + gap,

@@ -1,5 +1,7 @@
+import type { TFunction } from "i18next";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Touch } from "@/components/ui/tap/Touch";
 import type { CardEntry } from "@/storage/schema";
 import { RADIUS } from "@/theme/tokens";
@@ -18,56 +20,70 @@ export const faceOf = ({ width, height }: Place) => ({
   height: height - 2 * MARGIN,
 });
 
-export const rankSizeIn = ({ width, height }: Place) =>
-  Math.round(Math.min(width * 0.66, height * 0.56));
+export function RankOnCard({
+  rank,
+  width,
+  height,
+}: Place & Pick<CardEntry, "rank">) {
+  return (
+    <SizedTxt
+      size={Math.round(Math.min(width * 0.66, height * 0.56))}
+      ink="cardInk"
+      figure
+      centered
+      allowFontScaling={false}
+    >
+      {rank}
+    </SizedTxt>
+  );
+}
 
 const CardChip = memo(function CardChip({
   card,
-  newest,
-  width,
-  height,
+  t,
   onCard,
-}: Place & { card: CardEntry; newest: boolean; onCard: OnCard }) {
-  const { t } = useTranslation();
-  const styles = useCardStyles();
-  const label = t("table.editCard", {
-    row: t(`row.${card.row}`),
-    rank: card.rank,
-  });
+  ...place
+}: Place & { card: CardEntry; t: TFunction; onCard: OnCard }) {
+  const { row, rank } = card;
   return (
     <Touch
-      testID={`card-${card.row}`}
-      aria-label={label}
+      testID={`card-${row}`}
+      aria-label={t("table.editCard", { row: t(`row.${row}`), rank })}
       onPress={() => onCard(card)}
-      style={[styles.card, newest && styles.newest, faceOf({ width, height })]}
+      style={[useCardStyles().card, faceOf(place)]}
     >
-      <SizedTxt
-        size={rankSizeIn({ width, height })}
-        ink="cardInk"
-        figure
-        centered
-        allowFontScaling={false}
-      >
-        {card.rank}
-      </SizedTxt>
+      <RankOnCard rank={rank} {...place} />
     </Touch>
   );
 });
 
-/** The round's newest card has a ring. */
+/** The ring of the round's newest card lies over it, so that no card redraws when a newer one comes. */
 export function CardChips({
   cards,
   newest,
-  ...rest
+  width,
+  height,
+  onCard,
 }: Place & { cards: readonly CardEntry[]; newest: boolean; onCard: OnCard }) {
-  return cards.map((card) => (
-    <CardChip
-      key={card.id}
-      card={card}
-      newest={newest && card === cards.at(-1)}
-      {...rest}
-    />
-  ));
+  const { t } = useTranslation();
+  const styles = useCardStyles();
+  return (
+    <>
+      {cards.map((card) => (
+        <CardChip
+          key={card.id}
+          card={card}
+          t={t}
+          width={width}
+          height={height}
+          onCard={onCard}
+        />
+      ))}
+      {newest && (
+        <View style={[styles.ring, { width, height, marginStart: -width }]} />
+      )}
+    </>
+  );
 }
 
 export const useCardStyles = themed((skin) => ({
@@ -79,11 +95,11 @@ export const useCardStyles = themed((skin) => ({
     borderColor: skin.cardEdge,
     backgroundColor: skin.cardFace,
   },
-  newest: {
-    outlineWidth: 3,
-    outlineOffset: -2,
-    outlineStyle: "solid",
-    outlineColor: skin.newestCard,
+  ring: {
+    borderWidth: 3,
+    borderRadius: RADIUS.card + MARGIN,
+    borderColor: skin.newestCard,
+    pointerEvents: "none",
   },
   slot: {
     borderStyle: "dashed",

@@ -1,12 +1,13 @@
-import type { RowName } from "@blackjack/rules";
-import { useLayoutEffect, useRef, useState } from "react";
+import { cardsIn, type RowName } from "@blackjack/rules";
+import { useLayoutEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
-import { Direction } from "@/components/ui/Direction";
 import { Txt } from "@/components/ui/Txt";
+import type { RoundView } from "@/state/table/roundView";
 import { themed } from "@/theme/useSkin";
 import { SMALLEST_CARD, useMetrics } from "../metrics";
 import { useRound } from "../roundContext";
 import { CardChips, faceOf, type OnCard, useCardStyles } from "./CardChips";
+import { CardSpace } from "./CardSpace";
 
 const CARD_SHAPE = 0.76;
 
@@ -35,6 +36,57 @@ function arrange(
   };
 }
 
+type Strip = { row: RowName; height: number; lines: number; room: number };
+
+function useArranging({ row, height, lines, room }: Strip) {
+  const narrowest = Math.round(SMALLEST_CARD * useMetrics().textScale);
+  const widest = Math.round((height / lines) * CARD_SHAPE);
+  return ({ deal }: RoundView) =>
+    arrange(cardsIn(deal, row).length, lines, room, narrowest, widest);
+}
+
+function HiddenCount(strip: Strip) {
+  const styles = useStyles();
+  const { hidden, rest } = useRound(useArranging(strip));
+  return (
+    hidden > 0 && (
+      <Txt
+        testID={`more-${strip.row}`}
+        variant="fineStrong"
+        figure
+        centered
+        style={[styles.more, { width: rest }]}
+      >
+        {`+${hidden}`}
+      </Txt>
+    )
+  );
+}
+
+function Cards({
+  onCard,
+  showEnd,
+  ...strip
+}: Strip & { onCard: OnCard; showEnd: () => void }) {
+  const { row, lines } = strip;
+  const styles = useCardStyles();
+  const cards = useRound((view) =>
+    view.cards.filter((card) => card.row === row),
+  );
+  const newest = useRound((view) => view.cards.at(-1)?.row === row);
+  const { width, hidden } = useRound(useArranging(strip));
+  const place = { width, height: Math.floor(strip.height / lines) };
+
+  // A browser reports the scroller's new size only after painting the card out of view.
+  useLayoutEffect(() => {
+    if (hidden > 0) showEnd();
+  });
+
+  if (cards.length === 0)
+    return <View style={[styles.card, styles.slot, faceOf(place)]} />;
+  return <CardChips cards={cards} newest={newest} onCard={onCard} {...place} />;
+}
+
 /** A row's cards in order, with the newest always in view. */
 export function CardStrip({
   row,
@@ -48,70 +100,41 @@ export function CardStrip({
   onCard: OnCard;
 }) {
   const styles = useStyles();
-  const cardStyles = useCardStyles();
-  const metrics = useMetrics();
-  const cards = useRound((view) =>
-    view.cards.filter((card) => card.row === row),
-  );
-  const newest = useRound((view) => view.cards.at(-1)?.row === row);
-  const [room, setRoom] = useState(metrics.width);
   const scroller = useRef<ScrollView>(null);
-  const narrowest = Math.round(SMALLEST_CARD * metrics.textScale);
-  const { width, hidden, rest } = arrange(
-    cards.length,
-    lines,
-    room,
-    narrowest,
-    Math.round((height / lines) * CARD_SHAPE),
-  );
-  const place = { width, height: Math.floor(height / lines) };
   const showEnd = () => scroller.current?.scrollToEnd({ animated: false });
-
-  // A browser reports the scroller's new size only after painting the card out of view.
-  useLayoutEffect(() => {
-    if (hidden > 0) showEnd();
-  });
-
   return (
-    <Direction
-      dir="ltr"
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
-      style={[styles.strip, { height }]}
-    >
-      {hidden > 0 && (
-        <Txt
-          testID={`more-${row}`}
-          variant="fineStrong"
-          figure
-          centered
-          style={[styles.more, { width: rest }]}
-        >
-          {`+${hidden}`}
-        </Txt>
+    <CardSpace height={height}>
+      {(room) => (
+        <>
+          <HiddenCount row={row} height={height} lines={lines} room={room} />
+          <ScrollView
+            ref={scroller}
+            horizontal={lines === 1}
+            nestedScrollEnabled
+            bounces={false}
+            showsHorizontalScrollIndicator={false}
+            showsVerticalScrollIndicator={false}
+            onContentSizeChange={
+              process.env.EXPO_OS === "web" ? undefined : showEnd
+            }
+            contentContainerStyle={[styles.cards, lines > 1 && styles.wrapping]}
+          >
+            <Cards
+              row={row}
+              height={height}
+              lines={lines}
+              room={room}
+              onCard={onCard}
+              showEnd={showEnd}
+            />
+          </ScrollView>
+        </>
       )}
-      <ScrollView
-        ref={scroller}
-        horizontal={lines === 1}
-        nestedScrollEnabled
-        scrollEnabled={hidden > 0}
-        showsHorizontalScrollIndicator={false}
-        showsVerticalScrollIndicator={false}
-        onContentSizeChange={
-          process.env.EXPO_OS === "web" ? undefined : showEnd
-        }
-        contentContainerStyle={[styles.cards, lines > 1 && styles.wrapping]}
-      >
-        {cards.length === 0 && (
-          <View style={[cardStyles.card, cardStyles.slot, faceOf(place)]} />
-        )}
-        <CardChips cards={cards} newest={newest} onCard={onCard} {...place} />
-      </ScrollView>
-    </Direction>
+    </CardSpace>
   );
 }
 
 const useStyles = themed((skin) => ({
-  strip: { flex: 1, minWidth: 3 * SMALLEST_CARD, flexDirection: "row" },
   more: { alignSelf: "center" },
   // The cards keep their order in every language, but stay beside the row's heading.
   cards: {

@@ -1,8 +1,7 @@
 import { ranksOf, spotOf } from "@blackjack/rules";
-import { useLayoutEffect, useRef, useState } from "react";
+import { useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { Direction } from "@/components/ui/Direction";
 import { Txt } from "@/components/ui/Txt";
 import { Touch } from "@/components/ui/tap/Touch";
 import { useAppDispatch } from "@/state/hooks";
@@ -11,7 +10,6 @@ import { RADIUS } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
 import { useMetrics } from "../metrics";
 import { useRound, useRoundId } from "../roundContext";
-import { SizedTxt } from "../SizedTxt";
 import { bestTotalText } from "../totalText";
 import {
   arrangeHands,
@@ -24,7 +22,7 @@ import {
   CardChips,
   faceOf,
   type OnCard,
-  rankSizeIn,
+  RankOnCard,
   useCardStyles,
 } from "./CardChips";
 
@@ -98,15 +96,7 @@ function Hand({ index, width, cardWidth, height, onCard }: HandProps) {
             key={id}
             style={[cardStyles.card, styles.resting, faceOf(place)]}
           >
-            <SizedTxt
-              size={rankSizeIn(place)}
-              ink="cardInk"
-              figure
-              centered
-              allowFontScaling={false}
-            >
-              {rank}
-            </SizedTxt>
+            <RankOnCard rank={rank} {...place} />
           </View>
         ))}
       <View style={styles.figures}>{figures}</View>
@@ -115,14 +105,21 @@ function Hand({ index, width, cardWidth, height, onCard }: HandProps) {
 }
 
 /** All my hands, across the boxes. The selected one is framed, and always in view. */
-export function Hands({ height, onCard }: { height: number; onCard: OnCard }) {
+export function Hands({
+  height,
+  room,
+  onCard,
+}: {
+  height: number;
+  room: number;
+  onCard: OnCard;
+}) {
   const styles = useStyles();
   const metrics = useMetrics();
   const counts = useRound(({ deal }) =>
     deal.hands.map((_, index) => spotOf(deal, index).cards.length),
   );
   const selected = useRound((view) => view.selected);
-  const [room, setRoom] = useState(metrics.width);
   const scroller = useRef<ScrollView>(null);
   const { places, offset, hidden } = arrangeHands(
     counts,
@@ -139,11 +136,7 @@ export function Hands({ height, onCard }: { height: number; onCard: OnCard }) {
   });
 
   return (
-    <Direction
-      dir="ltr"
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
-      style={[styles.strip, { height }]}
-    >
+    <>
       <ScrollView
         ref={scroller}
         horizontal
@@ -175,12 +168,11 @@ export function Hands({ height, onCard }: { height: number; onCard: OnCard }) {
           {`+${hidden}`}
         </Txt>
       )}
-    </Direction>
+    </>
   );
 }
 
 const useStyles = themed((skin) => ({
-  strip: { flex: 1, minWidth: 0, flexDirection: "row" },
   hands: {
     flexGrow: 1,
     gap: HAND_GAP,

@@ -17,9 +17,10 @@ import { StyleSheet } from "react-native";
 import { Txt } from "@/components/ui/Txt";
 import { QuickTap } from "@/components/ui/tap/QuickTap";
 import { styleEach, themed } from "@/theme/useSkin";
+import { CONTAINED } from "../LayoutBoundary";
 import { useMetrics } from "../metrics";
 import { RankGrid } from "../RankGrid";
-import { useRound } from "../roundContext";
+import { RoundText, useRound } from "../roundContext";
 import { useRowInks } from "./useRowInks";
 
 /** Tells whether the card was recorded. */
@@ -28,17 +29,18 @@ export type OnKey = (row: RowName, rank: Rank) => boolean;
 /** A browser reads out the row's group, then the key's own rank and count. */
 const NAMED_BY_CONTENT = process.env.EXPO_OS === "web";
 
-function UnseenCount({ pips }: { pips: Pips }) {
-  const count = useRound(({ unseen }) => unseen[pips]);
+const COUNT_HEIGHT = 14;
+
+function UnseenCount({ pips, spent }: { pips: Pips; spent: boolean }) {
   return (
     <Txt
       testID={`unseen-${pipsLabel(pips)}`}
       variant="fine"
-      ink={count > 0 ? "neutral" : "red"}
+      ink={spent ? "red" : "neutral"}
       figure
-      style={styles.count}
+      style={[styles.count, { height: COUNT_HEIGHT * useMetrics().textScale }]}
     >
-      {count}
+      <RoundText of={({ unseen }) => unseen[pips]} />
     </Txt>
   );
 }
@@ -89,7 +91,7 @@ export function Keypad({ row, onKey }: { row: RowName; onKey: OnKey }) {
               {rank}
             </Txt>
             {row === "others" && pipsLabel(pips) === rank && (
-              <UnseenCount pips={pips} />
+              <UnseenCount pips={pips} spent={isSpent} />
             )}
           </QuickTap>
         );
@@ -104,5 +106,13 @@ const useFills = themed((skin) =>
 
 const styles = StyleSheet.create({
   spent: { textDecorationLine: "line-through" },
-  count: { position: "absolute", top: "auto", bottom: 0, right: 4 },
+  count: {
+    position: "absolute",
+    top: "auto",
+    bottom: 0,
+    right: 4,
+    width: "80%",
+    textAlign: "right",
+    ...CONTAINED,
+  },
 });

@@ -4,19 +4,14 @@ import { useMetrics } from "../metrics";
 import { useRound } from "../roundContext";
 import { totalText } from "../totalText";
 import type { OnCard } from "./CardChips";
+import { CardSpace } from "./CardSpace";
 import { CardStrip } from "./CardStrip";
 import { Hands } from "./Hands";
 import { MoveButtons } from "./MoveButtons";
-import { RowHeading, stripStyles } from "./Row";
+import { stripStyles } from "./Row";
 import { RowTotal } from "./RowTotal";
 
 const CARD_SHARE = 0.8;
-
-function MyTotal() {
-  return (
-    <RowTotal row="me" text={useRound(({ spot }) => totalText(spot.cards))} />
-  );
-}
 
 /** One hand lies beside the buttons. Several take a line of their own where there is room, and the heading's place where not. */
 export function MyStrip({ onCard }: { onCard: OnCard }) {
@@ -28,7 +23,9 @@ export function MyStrip({ onCard }: { onCard: OnCard }) {
     ? underButtons
     : Math.round(strip.me * (roomy ? CARD_SHARE : 1));
   const cards = several ? (
-    <Hands height={height} onCard={onCard} />
+    <CardSpace height={height}>
+      {(room) => <Hands height={height} room={room} onCard={onCard} />}
+    </CardSpace>
   ) : (
     <CardStrip row="me" height={height} onCard={onCard} />
   );
@@ -38,9 +35,7 @@ export function MyStrip({ onCard }: { onCard: OnCard }) {
         style={[stripStyles.line, styles.top, crowded && stripStyles.wrapping]}
       >
         {(ownLine || !several) && (
-          <RowHeading row="me">
-            <MyTotal />
-          </RowHeading>
+          <RowTotal row="me" of={({ spot }) => totalText(spot.cards)} />
         )}
         {!ownLine && cards}
         <MoveButtons several={several} />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Label } from "@/components/ui/Txt";
 import { RADIUS } from "@/theme/tokens";
 import { styleEach, themed } from "@/theme/useSkin";
+import { LayoutBoundary } from "../LayoutBoundary";
 import { useMetrics } from "../metrics";
 import { Keypad, type OnKey } from "./Keypad";
 import { useRowInks } from "./useRowInks";
@@ -33,19 +34,26 @@ export function Row({
   );
 }
 
-/** The row's name, over its total or count. */
+/** The row's name, over a total or count of the given size. */
 export function RowHeading({
   row,
+  width,
+  height,
   children,
 }: {
   row: RowName;
+  width: number;
+  height: number;
   children: ReactNode;
 }) {
+  const { textScale } = useMetrics();
   const { t } = useTranslation();
   return (
     <View style={stripStyles.heading}>
       <Label style={useRowInks()[row]}>{t(`row.${row}`)}</Label>
-      {children}
+      <View style={{ minWidth: width * textScale, height: height * textScale }}>
+        <LayoutBoundary>{children}</LayoutBoundary>
+      </View>
     </View>
   );
 }

@@ -29,7 +29,7 @@ export function StakeSheet({ onClose }: { onClose: () => void }) {
   const problemText = useProblemText();
   const view = useRound((whole) => whole);
   const { session, deal, rules } = view;
-  const [current = session.defaultStake] = betsInForce(view);
+  const current = betsInForce(view)[0] ?? session.defaultStake;
   const [text, setText] = useState(formats.editable(current));
   const [boxes, setBoxes] = useState(session.boxes);
   const [submitted, setSubmitted] = useState(false);
