@@ -92,7 +92,10 @@ export type Round = Omit<Deal, "cards"> & {
   terms: Terms | null;
   creditSpent: boolean;
   missedCards: boolean;
-  shuffleAfter: boolean;
+  /** The `seq` of the newest card when the player said that a shuffle follows, or 0. */
+  shuffleAfter: number;
+  /** Bets that were set once this round was decided. A second deal among its cards was played for these. */
+  nextBets: readonly Money[] | null;
   createdAt: Moment;
 };
 

@@ -37,7 +37,7 @@ const COLUMNS: { [T in TableName]: Columns<Tables[T]> } = {
     id: text, sessionId: text, shoeId: text, number: integer,
     hands: json, bets: json, insurance: text, extra: integer, pick: json, heldMoves: json, oneDeal: flag,
     result: text, stake: integer, payout: integer, claimed: text, terms: json, creditSpent: flag,
-    missedCards: flag, shuffleAfter: flag, createdAt: integer,
+    missedCards: flag, shuffleAfter: integer, nextBets: json, createdAt: integer,
   },
   cards: {
     id: text, roundId: text, row: text, handIndex: integer, rank: text, seq: integer, deleted: flag,

@@ -14,7 +14,8 @@ import { applyUndoable } from "../undo/steps";
 import { changeDeal, dealEdits } from "./dealEdits";
 import { type RoundView, selectRoundView } from "./roundView";
 
-const lacks = ({ unseen }: RoundView, rank: Rank) => unseen[pipsOf(rank)] < 1;
+export const lacks = ({ unseen }: RoundView, rank: Rank) =>
+  unseen[pipsOf(rank)] < 1;
 
 export const recordCard =
   (roundId: string, row: RowName, rank: Rank): Attempt =>

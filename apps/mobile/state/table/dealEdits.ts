@@ -22,7 +22,7 @@ export function dealEdits(
     else if (!is) edits.push(set("cards", card.id, { deleted: true }));
     else if (card === is) edits.push(...changedFields("cards", was, is));
   }
-  edits.push(...changedFields("rounds", round, play));
+  edits.push(...changedFields("rounds", { ...round, ...before }, play));
   // Choosing a hand is no undo step, so a step on my hands remembers the choice that it found.
   if (
     edits.length > 0 &&

@@ -42,7 +42,8 @@ export function newRound(
     terms: null,
     creditSpent: false,
     missedCards: false,
-    shuffleAfter: false,
+    shuffleAfter: 0,
+    nextBets: null,
     createdAt: now(),
   };
 }

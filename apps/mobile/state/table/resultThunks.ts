@@ -36,13 +36,12 @@ function savedFields(
   { ending, claimed }: Saving,
 ): Partial<Round> {
   const {
-    deal: { cards: _cards, ...play },
+    deal: { cards: _cards, oneDeal: _oneDeal, ...play },
     ...figures
   } = ending;
   return {
     ...play,
     ...figures,
-    oneDeal: true,
     terms: termsOf(rules),
     claimed:
       figures.result === "unresolved" ? (claimed ?? round.claimed) : null,
@@ -105,8 +104,11 @@ function partingEdits(
   view: RoundView,
   first: Card,
 ): Edit[] {
-  const { round, next, session, shoe, rules } = view;
-  const deal = dealFrom(view.deal, first, round.bets, rules);
+  const { round, next, session, rules } = view;
+  const deal = dealFrom(view.deal, first, round.nextBets ?? round.bets, rules);
+  const shuffledBefore =
+    round.shuffleAfter > 0 && round.shuffleAfter < first.seq;
+  const shoe = (shuffledBefore && view.shoeAfter) || view.shoe;
   const joined =
     next?.shoeId === shoe.id &&
     dealBegunEarly(deal, selectRoundView(state, next.id).deal, rules);

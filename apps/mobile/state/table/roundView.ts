@@ -87,7 +87,8 @@ export const selectRoundView = createSelector(
   [selectPlace, (state: State) => state.records.cards],
   (place, allCards) => {
     const { round, shoe, rules, shoeRounds } = place;
-    const { hands, bets, insurance, extra, pick, heldMoves, oneDeal } = round;
+    const { hands, bets, insurance, extra, pick, heldMoves } = round;
+    const oneDeal = round.oneDeal || round.result !== null;
     const entered = allCards
       .filter(({ roundId }) => roundId === round.id)
       .sort((a, b) => a.seq - b.seq);

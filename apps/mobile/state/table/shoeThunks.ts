@@ -50,7 +50,7 @@ export const startShoeAt =
   (dispatch, getState, dependencies) => {
     const view = selectRoundView(getState(), roundId);
     const { round, cards } = view;
-    const edits = changedFields("rounds", round, { shuffleAfter: false });
+    const edits = changedFields("rounds", round, { shuffleAfter: 0 });
     if (round.result === null && cards.length === 0)
       edits.push(...markLeftBehind(view));
     if (!opensShoe(view)) {
@@ -103,7 +103,7 @@ export const shuffleAfterRound =
   (dispatch, getState) => {
     const view = selectRoundView(getState(), OPEN_ROUND);
     const edits = changedFields("rounds", view.round, {
-      shuffleAfter: shuffles,
+      shuffleAfter: shuffles ? view.nextSeq - 1 : 0,
     });
     return dispatch(applyUndoable(view, { type: "newShoe", edits }));
   };

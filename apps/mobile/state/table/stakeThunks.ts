@@ -25,7 +25,7 @@ export const changeWager =
         recentStakes: withRecentStake(session.recentStakes, wager.stake),
       }),
       ...(areBetsClosed(deal, rules)
-        ? []
+        ? changedFields("rounds", view.round, { nextBets: betsOf(wager) })
         : dealEdits(view, placeBets(deal, betsOf(wager), rules))),
     ];
     return dispatch(applyUndoable(view, { type: "stake", edits }));

@@ -109,13 +109,60 @@ test("parting a finished round asks for each result", async () => {
   expect(shown("table-balance")).toHaveTextContent("500");
 });
 
-test("a refused card is recorded two taps later, once the shuffle is placed", async () => {
-  await deal({ others: Array(24).fill("A") });
+describe("a refused card", () => {
+  beforeEach(async () => {
+    await deal({ others: Array(24).fill("A") });
+    await playRound("loss");
+  });
+
+  test("of mine keeps the advice away, and takes its place two taps later", async () => {
+    await playRound("loss");
+    await deal({ dealer: [5], me: [7, "A", "A", 4] });
+    expect(shown("refusal")).toHaveTextContent("More A than this shoe holds");
+    await tap("missed-shuffle", "shoe-round");
+    expect(rows()).toEqual(["5", "7 A A 4", ""]);
+    expect(shown("cards-seen")).toHaveTextContent("8 / 312 seen");
+  });
+
+  test("of the others' gives way to the advice, and still waits for the shuffle", async () => {
+    await deal({ others: ["A"], dealer: [5], me: [7, 4] });
+    expect(shown("advice")).toHaveTextContent("Double");
+    await tap("new-shoe", "shoe-from-now");
+    expect(rows()).toEqual(["5", "7 4", "A"]);
+  });
+
+  test("that follows a decided round opens the shoe after it", async () => {
+    await deal({ me: [10, 7], dealer: [10, 9, "A"] });
+    await tap("missed-shuffle", "confirm", "save-round");
+    expect(rows()).toEqual(["A", "", ""]);
+    expect(shown("cards-seen")).toHaveTextContent("1 / 312 seen");
+  });
+});
+
+test("a split made under New deal? has its Next hand", async () => {
+  await deal({ me: [10, 7], dealer: [10, 8, 6] });
+  await tap(
+    "key-me-8",
+    "key-me-8",
+    "split",
+    "key-me-10",
+    "next-hand",
+    "key-me-K",
+    "ask-yes",
+  );
+  expect(rows()).toEqual(["6", "8 K", ""]);
+});
+
+test("a round removed from an ended session can be brought back", async () => {
   await playRound("loss");
-  await playRound("loss");
-  await deal({ me: ["A", "A"] });
-  expect(shown("refusal")).toHaveTextContent("More A than this shoe holds");
-  await tap("missed-shuffle", "shoe-round");
-  expect(rows()).toEqual(["", "A", ""]);
-  expect(shown("cards-seen")).toHaveTextContent("4 / 312 seen");
+  await tap(
+    "end-session",
+    "confirm",
+    "history-round",
+    "remove-round",
+    "confirm",
+  );
+  expect(screen.getByText("Round 1 removed")).toBeVisible();
+  await tap("undo");
+  expect(rows()).toEqual(["10", "10 9", ""]);
 });

@@ -12,9 +12,11 @@ import { removeRound } from "@/state/table/resultThunks";
 import { OPEN_ROUND } from "@/state/table/roundView";
 import {
   removeShuffle,
+  shuffleAfterRound,
   startShoeAt,
   toggleMissedCards,
 } from "@/state/table/shoeThunks";
+import { changeWager } from "@/state/table/stakeThunks";
 import { atTable } from "./phone";
 
 let phone;
@@ -50,6 +52,18 @@ describe("two deals in one round", () => {
     phone.save(OPEN_ROUND, "win", undefined, phone.card("dealer", 2));
     phone.enter("d10 d5 save");
     expect(await payouts()).toEqual([10, -20]);
+  });
+
+  test("keep, once saved, the stake, boxes and shuffle that were set between them", async () => {
+    phone.enter(FIRST);
+    phone.run(changeWager({ stake: 50_000, boxes: 2 }));
+    phone.run(shuffleAfterRound(true));
+    phone.enter("d6 m10 m9 m10 m9 d10 d10");
+    const id = phone.finish("loss");
+    phone.save(id, "win", undefined, phone.card("dealer", 2, id));
+    phone.save(phone.view(id).next.id, "win");
+    expect(await payouts()).toEqual([10, 100]);
+    expect(phone.view().seen).toHaveLength(7);
   });
 
   const twoMore = () => [
@@ -213,4 +227,13 @@ test("a New shoe tapped by mistake is removed, but only if the cards fit", () =>
     shoe: { index: 1, closedAt: null },
     seen: { length: 32 },
   });
+});
+
+test("a box that was set too late takes its cards by a move", async () => {
+  phone.enter("d6 m10 m9 m10 m9");
+  phone.run(changeWager({ stake: 10_000, boxes: 2 }));
+  toHand(1, 2);
+  toHand(3, 2);
+  phone.enter("d10 d10 save");
+  expect(await payouts()).toEqual([20]);
 });

@@ -1,5 +1,6 @@
 import { settle } from "@blackjack/rules";
 import { everyRuleMarked } from "@/state/draft/confirmations";
+import { correctRank, deleteCard } from "@/state/table/cardThunks";
 import { answerQuestion, keepAsOneDeal } from "@/state/table/handThunks";
 import { OPEN_ROUND } from "@/state/table/roundView";
 import { atTable } from "./phone";
@@ -99,5 +100,22 @@ describe("New deal?", () => {
     await phone.restart();
     phone.enter("d2 m2");
     expect(panel(phone)).toBe("stand");
+  });
+});
+
+describe("an answer goes with the card that it was about", () => {
+  test("No, when that card is deleted", async () => {
+    const phone = await after("d10 m10 m9 d7 d2");
+    phone.run(keepAsOneDeal(OPEN_ROUND));
+    phone.run(deleteCard(phone.card("dealer", 2)));
+    phone.enter("d6 m10");
+    expect(panel(phone)).toBe("new deal?");
+  });
+
+  test("a surrender, when the dealer proves to have blackjack", async () => {
+    const phone = await after("d10 m10 m6 d9", { surrender: true });
+    phone.run(answerQuestion(OPEN_ROUND, phone.view().standing.question, true));
+    phone.run(correctRank(phone.card("dealer", 1), "A"));
+    expect(panel(phone)).toBe("dealerBlackjack: loss -10");
   });
 });

@@ -31,7 +31,7 @@ async function summary() {
     shoe.index,
     seen.length,
     shoeRounds.some(({ missedCards }) => missedCards),
-    round.shuffleAfter,
+    round.shuffleAfter > 0,
     session.net,
     session.unresolvedCount,
   ].join(";");

@@ -1,6 +1,11 @@
 import type { KnownRules } from "../strategy/tableRules";
 import { playedHands, withHand } from "./hands";
-import { outcomeByCards, outcomeByPlayer, outcomesOpenTo } from "./outcomes";
+import {
+  dealerHasBlackjack,
+  outcomeByCards,
+  outcomeByPlayer,
+  outcomesOpenTo,
+} from "./outcomes";
 import type { Money, Result } from "./payout";
 import {
   type Figures,
@@ -66,7 +71,8 @@ export function endingByCards(
 ): Ending | null {
   const decided = playedHands(deal).filter(
     (index) =>
-      outcomeByPlayer(deal, index) !== "surrender" &&
+      (outcomeByPlayer(deal, index) !== "surrender" ||
+        dealerHasBlackjack(deal)) &&
       outcomeByCards(deal, index, rules),
   );
   const ending = endingOf(

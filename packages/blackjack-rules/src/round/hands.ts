@@ -85,3 +85,22 @@ export const withHand = (
     at === index ? { ...hand, ...fields } : hand,
   ),
 });
+
+/** Moves the cards from `from` on, and all that was marked after them, later in the order. */
+export function withRoomAt(deal: Deal, from: number, by: number): Deal {
+  const later = (seq: number) => (seq >= from ? seq + by : seq);
+  return {
+    ...deal,
+    cards: deal.cards.map((card) => ({ ...card, seq: later(card.seq) })),
+    hands: deal.hands.map((hand) => ({
+      ...hand,
+      doubledAfter:
+        hand.doubledAfter === null ? null : later(hand.doubledAfter),
+    })),
+    pick: deal.pick && { ...deal.pick, after: later(deal.pick.after) },
+    heldMoves: deal.heldMoves.map((move) => ({
+      ...move,
+      after: later(move.after),
+    })),
+  };
+}

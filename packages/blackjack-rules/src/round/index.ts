@@ -23,6 +23,7 @@ export {
 export {
   canSplitLate,
   changeRank,
+  insertCard,
   moveCard,
   removeCard,
   splitLate,

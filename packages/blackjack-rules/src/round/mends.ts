@@ -1,11 +1,14 @@
 import type { Rank } from "../ranks";
-import type { TableRules } from "../strategy/tableRules";
+import type { KnownRules } from "../strategy/tableRules";
 import { totalOf } from "../totals";
-import { cardsOfHand, handAt, ranksOf, withHand } from "./hands";
+import { placeBets } from "./boxes";
+import { cardsOfHand, handAt, ranksOf, withHand, withRoomAt } from "./hands";
+import { dealerHasBlackjack } from "./outcomes";
+import { secondDealStart } from "./progress";
 import type { CardPlace } from "./rows";
 import { withPickMovedOn } from "./selection";
 import { opensWithPair, splitHand, unsplitHand } from "./splits";
-import type { Card, Deal } from "./types";
+import type { Card, Deal, Hand } from "./types";
 
 const withCard = (deal: Deal, { id }: Card, fields: Partial<Card>): Deal => ({
   ...deal,
@@ -14,28 +17,59 @@ const withCard = (deal: Deal, { id }: Card, fields: Partial<Card>): Deal => ({
   ),
 });
 
+/** Forgets the answers that a mend has made idle: No to a question that no longer arises, and a surrender to a blackjack. */
+function withoutStaleAnswers(deal: Deal, rules: KnownRules): Deal {
+  const overruled = ({ outcome }: Hand) =>
+    outcome === "surrender" && dealerHasBlackjack(deal);
+  return {
+    ...deal,
+    hands: deal.hands.some(overruled)
+      ? deal.hands.map((hand) =>
+          overruled(hand) ? { ...hand, outcome: null } : hand,
+        )
+      : deal.hands,
+    oneDeal:
+      deal.oneDeal && !!secondDealStart({ ...deal, oneDeal: false }, rules),
+  };
+}
+
+const mended = (deal: Deal, mine: boolean, rules: KnownRules) =>
+  withoutStaleAnswers(mine ? withPickMovedOn(deal, rules) : deal, rules);
+
+/** Puts a card back where it was first tapped. */
+export function insertCard(deal: Deal, card: Card): Deal {
+  const spread = withRoomAt(deal, card.seq, 1);
+  const handIndex = Math.min(card.handIndex, deal.hands.length - 1);
+  return {
+    ...spread,
+    cards: [...spread.cards, { ...card, handIndex }].sort(
+      (a, b) => a.seq - b.seq,
+    ),
+  };
+}
+
 export function changeRank(
   deal: Deal,
   card: Card,
   rank: Rank,
-  rules: TableRules,
+  rules: KnownRules,
 ): Deal {
   const changed = withCard(deal, card, { rank });
-  if (card.row !== "me") return changed;
+  if (card.row !== "me") return mended(changed, false, rules);
   const hands = deal.hands.map((hand) =>
     hand.splitCard?.id === card.id
       ? { ...hand, splitCard: { id: card.id, rank } }
       : hand,
   );
-  return withPickMovedOn({ ...changed, hands }, rules);
+  return mended({ ...changed, hands }, true, rules);
 }
 
-export function removeCard(deal: Deal, card: Card, rules: TableRules): Deal {
+export function removeCard(deal: Deal, card: Card, rules: KnownRules): Deal {
   const left = {
     ...deal,
     cards: deal.cards.filter(({ id }) => id !== card.id),
   };
-  return card.row === "me" ? withPickMovedOn(left, rules) : left;
+  return mended(left, card.row === "me", rules);
 }
 
 /**
@@ -64,18 +98,23 @@ function moveBetweenHands(deal: Deal, card: Card, to: number): Deal {
     : moved;
 }
 
+/** A hand past the last opens a further box. */
 export function moveCard(
   deal: Deal,
   card: Card,
   to: CardPlace,
-  rules: TableRules,
+  rules: KnownRules,
 ): Deal {
-  if (card.row === "me" && to.row === "me")
-    return moveBetweenHands(deal, card, to.handIndex);
-  const moved = withCard(deal, card, to);
-  return card.row === "me" || to.row === "me"
-    ? withPickMovedOn(moved, rules)
-    : moved;
+  const { bets, hands } = deal;
+  const open =
+    to.handIndex < hands.length
+      ? deal
+      : placeBets(deal, [...bets, ...bets.slice(-1)], rules);
+  const moved =
+    card.row === "me" && to.row === "me"
+      ? moveBetweenHands(open, card, to.handIndex)
+      : withCard(open, card, to);
+  return mended(moved, card.row === "me" || to.row === "me", rules);
 }
 
 /** Whether the card is one of a pair that opens its hand, with more cards entered since. */
@@ -92,7 +131,7 @@ export function canSplitLate(deal: Deal, card: Card): boolean {
 export function splitLate(
   deal: Deal,
   { handIndex }: Card,
-  rules: TableRules,
+  rules: KnownRules,
 ): Deal {
   const split = splitHand(deal, handIndex);
   return cardsOfHand(split, handIndex).length > 2

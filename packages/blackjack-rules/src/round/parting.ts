@@ -1,6 +1,6 @@
 import type { KnownRules } from "../strategy/tableRules";
 import { placeBets } from "./boxes";
-import { cardsIn, emptyDeal } from "./hands";
+import { cardsIn, emptyDeal, withRoomAt } from "./hands";
 import type { Money } from "./payout";
 import { replay } from "./play";
 import { isDecided, secondDealStart } from "./progress";
@@ -72,22 +72,6 @@ export function dealBegunEarly(
     return next.oneDeal ? null : placeBets(begun, next.bets, rules);
   if (cardsIn(begun, "me").length > 1 || cardsIn(begun, "dealer").length > 1)
     return null;
-  const by = begun.cards.at(-1)?.seq ?? 0;
-  const later = <Timed extends { after: number }>(timed: Timed) => ({
-    ...timed,
-    after: timed.after + by,
-  });
-  return {
-    ...next,
-    cards: [
-      ...begun.cards,
-      ...next.cards.map((card) => ({ ...card, seq: card.seq + by })),
-    ],
-    hands: next.hands.map((hand) => ({
-      ...hand,
-      doubledAfter: hand.doubledAfter === null ? null : hand.doubledAfter + by,
-    })),
-    pick: next.pick && later(next.pick),
-    heldMoves: next.heldMoves.map(later),
-  };
+  const rest = withRoomAt(next, 0, begun.cards.at(-1)?.seq ?? 0);
+  return { ...rest, cards: [...begun.cards, ...rest.cards] };
 }

@@ -1,15 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Page } from "@/components/layout/Page";
-import { useAppDispatch } from "@/state/hooks";
-import { recordCard } from "@/state/table/cardThunks";
-import { OPEN_ROUND } from "@/state/table/roundView";
 import { Board } from "./Board";
 import { DockButton } from "./DockButton";
 import { Panels } from "./panel/Panels";
 import { RefusalPanel } from "./panel/RefusalPanel";
 import { useRound } from "./roundContext";
-import type { OnKey } from "./rows/Keypad";
 import {
   type OpenSheet,
   type TableLinks,
@@ -31,7 +27,7 @@ function Buttons({
   const { t } = useTranslation();
   const { roundId, shuffleNext } = useRound(({ round }) => ({
     roundId: round.id,
-    shuffleNext: round.shuffleAfter,
+    shuffleNext: round.shuffleAfter > 0,
   }));
   return (
     <>
@@ -71,24 +67,11 @@ export function Table({
   sample?: boolean;
   heightTaken?: number;
 }) {
-  const dispatch = useAppDispatch();
   const [sheet, open] = useState<OpenSheet | null>(null);
-  const { refused, refuse, dismiss } = useRefusedCards();
-  const lastRefused = refused.at(-1);
-  useScreenAwake();
-
-  const record: OnKey = (row, rank) => {
-    const refusal = dispatch(recordCard(OPEN_ROUND, row, rank));
-    if (refusal) refuse({ row, rank });
-    return !refusal;
-  };
-
-  function recordRefused() {
-    for (const { row, rank } of refused) record(row, rank);
-  }
-
+  const { record, refused, shown, hide, discard } = useRefusedCards();
   const openNewShoe = () =>
-    open({ kind: "newShoe", refused, onPlaced: recordRefused });
+    open({ kind: "newShoe", refused: shown ? refused : [], onPlaced: hide });
+  useScreenAwake();
 
   return (
     <Page
@@ -107,11 +90,11 @@ export function Table({
         onCard={(card) => open({ kind: "card", card })}
         onFelt={<Wager onStake={() => open({ kind: "stake" })} />}
         panels={
-          lastRefused ? (
+          shown ? (
             <RefusalPanel
-              rank={lastRefused.rank}
+              rank={shown.rank}
               onShuffle={openNewShoe}
-              onDismiss={dismiss}
+              onDismiss={discard}
               onChart={() => open({ kind: "chart" })}
             />
           ) : (

@@ -60,6 +60,8 @@ export function Balance() {
       {session.unresolvedCount === 0 && <Label>{t("common.balance")}</Label>}
       <SizedTxt
         testID="table-balance"
+        numberOfLines={2}
+        style={styles.figure}
         size={sizeToFit(balance, BALANCE_WIDTH, 13, 21)}
         figure
       >
@@ -139,6 +141,7 @@ const useStyles = themed((skin) => ({
     backgroundColor: skin.tones.gold.tint,
   },
   balance: { flexShrink: 1, alignItems: "flex-end", paddingHorizontal: 2 },
+  figure: { maxWidth: "100%" },
   chips: { flexDirection: "row" },
   chip: {
     minWidth: TARGET,

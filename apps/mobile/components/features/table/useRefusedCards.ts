@@ -1,30 +1,66 @@
-import type { Card } from "@blackjack/rules";
-import { useEffect, useState } from "react";
-import { shallowEqual } from "react-redux";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useAppStore } from "@/state/hooks";
+import { recordCard } from "@/state/table/cardThunks";
+import {
+  type RefusedCard,
+  recordRefused,
+  refusedAt,
+} from "@/state/table/refusedCards";
+import { OPEN_ROUND, selectRoundView } from "@/state/table/roundView";
+import { useRound } from "./roundContext";
+import type { OnKey } from "./rows/Keypad";
 
-export type RefusedCard = Pick<Card, "row" | "rank">;
-
-/** The cards that the shoe has refused since the records last changed. The same key again is a retry. */
+/**
+ * Records the Table's cards, and keeps those that the shoe refuses until a shuffle is placed. A refusal
+ * stays in the advice's place while a card of mine or the dealer's is missing, since the advice would be wrong.
+ */
 export function useRefusedCards() {
   const store = useAppStore();
+  const { roundId, shoeId } = useRound(({ round }) => ({
+    roundId: round.id,
+    shoeId: round.shoeId,
+  }));
   const [refused, setRefused] = useState<readonly RefusedCard[]>([]);
-  const waiting = refused.length > 0;
+  const [shown, show] = useState<RefusedCard>();
 
+  const retry = useEffectEvent(() => {
+    if (refused.length === 0) return;
+    const left = store.dispatch(recordRefused(refused));
+    setRefused(left);
+    show(left.at(-1));
+  });
   useEffect(() => {
-    if (!waiting) return;
-    const { records } = store.getState();
-    return store.subscribe(
-      () => store.getState().records !== records && setRefused([]),
-    );
-  }, [store, waiting]);
+    if (shoeId) retry();
+  }, [shoeId]);
+
+  const record: OnKey = (row, rank) => {
+    if (!store.dispatch(recordCard(OPEN_ROUND, row, rank))) {
+      if (shown)
+        show(
+          refused.find(
+            (card) => card.roundId === roundId && card.row !== "others",
+          ),
+        );
+      return true;
+    }
+    const card = refusedAt(selectRoundView(store.getState(), OPEN_ROUND), {
+      row,
+      rank,
+    });
+    setRefused((cards) => [...cards, card]);
+    show(card);
+    return false;
+  };
 
   return {
+    record,
     refused,
-    refuse: (card: RefusedCard) =>
-      setRefused((cards) =>
-        shallowEqual(cards.at(-1), card) ? cards : [...cards, card],
-      ),
-    dismiss: () => setRefused([]),
+    shown: shown?.roundId === roundId ? shown : undefined,
+    /** The cards go on waiting, for a shuffle after this round. */
+    hide: () => show(undefined),
+    discard() {
+      setRefused([]);
+      show(undefined);
+    },
   };
 }

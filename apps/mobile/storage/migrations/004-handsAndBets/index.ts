@@ -20,6 +20,8 @@ ALTER TABLE rounds ADD COLUMN pick TEXT NOT NULL DEFAULT 'null';
 ALTER TABLE rounds ADD COLUMN heldMoves TEXT NOT NULL DEFAULT '[]';
 ALTER TABLE rounds ADD COLUMN oneDeal INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE rounds ADD COLUMN terms TEXT NOT NULL DEFAULT 'null';
+ALTER TABLE rounds ADD COLUMN nextBets TEXT NOT NULL DEFAULT 'null';
+UPDATE rounds SET shuffleAfter = (SELECT coalesce(max(seq), 1) FROM cards WHERE roundId = rounds.id) WHERE shuffleAfter;
 ALTER TABLE rounds ADD COLUMN missedCards INTEGER NOT NULL DEFAULT 0;
 UPDATE rounds SET missedCards = 1 WHERE id IN (
   SELECT (SELECT id FROM rounds WHERE shoeId = shoes.id ORDER BY number) FROM shoes WHERE shoes.missedCards
@@ -35,7 +37,7 @@ ALTER TABLE shoes DROP COLUMN missedCards;`;
 
 const WRITE_PAGE = `
 UPDATE rounds SET hands = value -> 'hands', bets = value -> 'bets', extra = value ->> 'extra',
-  pick = value -> 'pick', oneDeal = value ->> 'oneDeal', terms = value -> 'terms'
+  pick = value -> 'pick', terms = value -> 'terms'
 FROM json_each(?) WHERE rounds.id = value ->> 'id'`;
 
 async function convertRounds(db: SQLiteDatabase, afterId: string) {

@@ -92,15 +92,12 @@ export function playOf(round: OldRound, cards: readonly Card[]) {
     bjPayout: round.bjPayout,
     peek: "never",
   };
-  const { hands, bets, extra, oneDeal } = terms
-    ? explained(round, deal, terms)
-    : deal;
+  const { hands, bets, extra } = terms ? explained(round, deal, terms) : deal;
   const after = cardsIn(deal, "me").at(-1)?.seq ?? 0;
   return {
     hands,
     bets,
     extra,
-    oneDeal,
     terms,
     pick: hands.length > 1 ? { hand: round.currentHand, after } : null,
   };

@@ -51,7 +51,7 @@ function convertedRounds({
       const kept = { shoeId, result, stake, payout, claimed, createdAt };
       const marks = {
         missedCards: marked.includes(round),
-        shuffleAfter: !!round.shuffleAfter,
+        shuffleAfter: Number(round.shuffleAfter),
       };
       return [
         id,

@@ -1,9 +1,11 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Dock } from "@/components/layout/Page";
+import { Button } from "@/components/ui/Button";
 import { Note } from "@/components/ui/Note";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
 import { loadRound } from "@/state/table/loadRound";
+import { undo, undoAsUnresolved } from "@/state/undo/thunks";
 import { Screen } from "../../common/Screen";
 import { RoundContext } from "../roundContext";
 import { useRouteLinks } from "../routeLinks";
@@ -28,6 +30,12 @@ export function FinishedRound({
       records.rounds.find((round) => round.id === id && round.result)?.shoeId,
   );
 
+  const removal = useAppSelector(({ records }) => {
+    const step = records.undoActions.at(-1);
+    if (step?.type === "removeRound" && step.payload.roundId === id)
+      return step;
+  });
+
   // A mend can move the round to a shoe with other neighbours.
   useEffect(() => {
     dispatch(loadRound(id)).then(
@@ -36,6 +44,29 @@ export function FinishedRound({
     );
   }, [dispatch, id, shoeId]);
 
+  if (!shoeId && removal)
+    return (
+      <Screen
+        title={t("undo.removeRound", { number: removal.payload.roundNumber })}
+      >
+        <Dock>
+          <Button
+            testID="undo"
+            label={t("undo.button")}
+            onPress={() =>
+              dispatch(undo(removal.sessionId)) &&
+              dispatch(undoAsUnresolved(removal.sessionId))
+            }
+          />
+          <Button
+            testID="confirm"
+            look="main"
+            label={t("common.done")}
+            onPress={links.back}
+          />
+        </Dock>
+      </Screen>
+    );
   if (!shoeId)
     return (
       <Screen title={t("history.title")}>

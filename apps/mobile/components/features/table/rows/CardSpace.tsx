@@ -25,6 +25,6 @@ export function CardSpace({
 }
 
 const styles = StyleSheet.create({
-  space: { flex: 1, minWidth: 3 * SMALLEST_CARD },
+  space: { flex: 1, minWidth: 2 * SMALLEST_CARD },
   line: { flexDirection: "row" },
 });

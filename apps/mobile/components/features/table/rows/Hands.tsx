@@ -28,7 +28,14 @@ import {
 
 type HandProps = HandPlace & { index: number; height: number; onCard: OnCard };
 
-function Hand({ index, width, cardWidth, height, onCard }: HandProps) {
+function Hand({
+  index,
+  width,
+  marginStart,
+  cardWidth,
+  height,
+  onCard,
+}: HandProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const cardStyles = useCardStyles();
@@ -81,7 +88,7 @@ function Hand({ index, width, cardWidth, height, onCard }: HandProps) {
 
   if (selected)
     return (
-      <View style={[styles.hand, styles.selected, { width }]}>
+      <View style={[styles.hand, styles.selected, { width, marginStart }]}>
         <CardChips cards={cards} newest={newest} onCard={onCard} {...place} />
         <Touch {...tab} style={styles.figures}>
           {figures}
@@ -89,7 +96,7 @@ function Hand({ index, width, cardWidth, height, onCard }: HandProps) {
       </View>
     );
   return (
-    <Touch {...tab} style={[styles.hand, { width }]}>
+    <Touch {...tab} style={[styles.hand, { width, marginStart }]}>
       {cardWidth > 0 &&
         cards.map(({ id, rank }) => (
           <View
@@ -119,10 +126,14 @@ export function Hands({
   const counts = useRound(({ deal }) =>
     deal.hands.map((_, index) => spotOf(deal, index).cards.length),
   );
+  const boxes = useRound(({ deal }) => deal.hands.map(({ box }) => box));
   const selected = useRound((view) => view.selected);
   const scroller = useRef<ScrollView>(null);
   const { places, offset, hidden } = arrangeHands(
-    counts,
+    counts.map((cards, index) => ({
+      cards,
+      opensBox: boxes[index] !== boxes[index - 1],
+    })),
     selected,
     room,
     height,
@@ -135,8 +146,18 @@ export function Hands({
     if (hidden > 0) showSelected();
   });
 
+  const more = hidden > 0 && (
+    <Txt
+      testID="more-hands"
+      variant="fineStrong"
+      figure
+      centered
+      style={[styles.more, { width: MORE_WIDTH * metrics.textScale }]}
+    >{`+${hidden}`}</Txt>
+  );
   return (
     <>
+      {offset > 0 && more}
       <ScrollView
         ref={scroller}
         horizontal
@@ -157,17 +178,7 @@ export function Hands({
           />
         ))}
       </ScrollView>
-      {hidden > 0 && (
-        <Txt
-          testID="more-hands"
-          variant="fineStrong"
-          figure
-          centered
-          style={[styles.more, { width: MORE_WIDTH * metrics.textScale }]}
-        >
-          {`+${hidden}`}
-        </Txt>
-      )}
+      {offset === 0 && more}
     </>
   );
 }

@@ -87,12 +87,12 @@ export function MoveButtons({ several }: { several: boolean }) {
     dispatch(playMove(roundId, { kind }));
   return (
     <View style={[styles.buttons, { gap: keyGap }]}>
-      {several && (
+      {(several || controls.hasNextHand) && (
         <MoveButton
           testID="next-hand"
           anchor="nextHand"
           aria-label={t("table.nextHand")}
-          label={roomy ? t("table.nextHand") : undefined}
+          label={roomy && several ? t("table.nextHand") : undefined}
           icon="arrow-right"
           litBy={(play === "stand" || play === "surrender") && play}
           disabled={!controls.hasNextHand}

@@ -3,34 +3,45 @@ import { SMALLEST_CARD } from "../metrics";
 export const FRAME = 3;
 export const HAND_GAP = 3;
 export const MORE_WIDTH = 20;
+const BOX_GAP = 9;
 const TOTAL_WIDTH = 24;
 /** The cards of a hand that isn't selected aren't tapped one by one, so they can be narrower. */
 const RESTING_CARD = 19;
 const EMPTY_HAND = 48;
 
 /** A card width of 0 leaves only the hand's total. */
-export type HandPlace = { width: number; cardWidth: number };
+export type HandPlace = {
+  width: number;
+  cardWidth: number;
+  marginStart: number;
+};
+
+type HandShape = { cards: number; opensBox: boolean };
 
 const span = (places: readonly HandPlace[]) =>
-  places.reduce((sum, { width }) => sum + width + HAND_GAP, -HAND_GAP);
+  places.reduce(
+    (sum, { width, marginStart }) => sum + marginStart + width + HAND_GAP,
+    -HAND_GAP,
+  );
 
 /**
- * The roomiest way to show hands of so many cards. The others narrow, then give up their cards,
+ * The roomiest way to show these hands. The others narrow, then give up their cards,
  * then scroll out of view, before the selected hand loses any.
  */
 export function arrangeHands(
-  counts: readonly number[],
+  hands: readonly HandShape[],
   selected: number,
   room: number,
   height: number,
   scale: number,
 ) {
   const placesAt = ([own, other]: readonly [number, number]) =>
-    counts.map((count, index): HandPlace => {
+    hands.map(({ cards, opensBox }, index): HandPlace => {
       const cardWidth = Math.round((index === selected ? own : other) * scale);
-      const width = count * cardWidth + TOTAL_WIDTH * scale + 2 * FRAME;
+      const width = cards * cardWidth + TOTAL_WIDTH * scale + 2 * FRAME;
       return {
         cardWidth,
+        marginStart: opensBox && index > 0 ? BOX_GAP : 0,
         width: cardWidth > 0 ? Math.max(width, EMPTY_HAND) : width,
       };
     });

@@ -25,10 +25,12 @@ type Destination = { move: Attempt; label: string; testID: string };
 
 function useDestinations(card: CardEntry): Destination[] {
   const { t } = useTranslation();
-  const { deal, selected, previous } = useRound((view) => view);
+  const { deal, selected, previous, session } = useRound((view) => view);
+  // A box that was set only after the round was decided may have been played in it.
+  const hands = deal.hands.length + Number(session.boxes > deal.bets.length);
   const within = ROWS.flatMap((row) => {
-    const several = row === "me" && deal.hands.length > 1;
-    return (several ? [...deal.hands.keys()] : [0])
+    const several = row === "me" && hands > 1;
+    return (several ? [...Array(hands).keys()] : [0])
       .filter((handIndex) => row !== card.row || handIndex !== card.handIndex)
       .map((handIndex) => ({
         move: moveWithinRound(card, { row, handIndex }),

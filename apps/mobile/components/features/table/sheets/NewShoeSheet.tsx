@@ -11,6 +11,7 @@ import { selectEntitlement } from "@/state/entitlement/selectors";
 import { useVip } from "@/state/entitlement/useVip";
 import { useAppSelector } from "@/state/hooks";
 import type { Attempt } from "@/state/records/commit";
+import type { RefusedCard } from "@/state/table/refusedCards";
 import {
   removeShuffle,
   shuffleAfterRound,
@@ -21,7 +22,6 @@ import { CardFaces } from "../../common/CardFaces";
 import { useFailure } from "../../common/useFailure";
 import { RoundContext, useAttempt, useRound } from "../roundContext";
 import { useEndingWords } from "../useEndingWords";
-import type { RefusedCard } from "../useRefusedCards";
 
 const LATEST_ROUNDS = 12;
 
@@ -77,14 +77,17 @@ export function NewShoeSheet({
   const attempt = useAttempt();
   const { cards, round, shoeRounds, shoeBefore } = useRound((view) => view);
   const mending = refused.length > 0;
-  const dealt = cards.length > 0 && !mending;
+  const dealt =
+    cards.length > 0 && refused.every(({ afterRound }) => afterRound);
   const earlier = shoeRounds.slice(1, -1).slice(-LATEST_ROUNDS).reverse();
-  const choose = (change: Attempt) => attempt(change) && onClose();
 
-  function startAt(roundId: string) {
-    choose(startShoeAt(roundId));
+  function choose(change: Attempt) {
+    if (!attempt(change)) return;
     onPlaced();
+    onClose();
   }
+
+  const startAt = (roundId: string) => choose(startShoeAt(roundId));
 
   return (
     <Sheet
@@ -93,7 +96,7 @@ export function NewShoeSheet({
       footer={
         dealt ? (
           <>
-            {round.shuffleAfter && (
+            {round.shuffleAfter > 0 && (
               <Button
                 testID="keep-shoe"
                 label={t("shoe.keepShoe")}

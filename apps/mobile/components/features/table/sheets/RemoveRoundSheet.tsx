@@ -15,6 +15,8 @@ export function RemoveRoundSheet({
   const { t } = useTranslation();
   const attempt = useAttempt();
   const { id, number } = useRound(({ round }) => round);
+  // An ended session has no Table, so its Undo is offered where the round was.
+  const active = useRound(({ session }) => session.status === "active");
   return (
     <Sheet
       title={t("editor.removeTitle", { number })}
@@ -25,7 +27,7 @@ export function RemoveRoundSheet({
           look="danger"
           icon="trash-2"
           label={t("editor.remove")}
-          onPress={() => attempt(removeRound(id)) && onRemoved()}
+          onPress={() => attempt(removeRound(id)) && active && onRemoved()}
         />
       }
     >

@@ -1,11 +1,11 @@
 import type { Card } from "@blackjack/rules";
 import { useAppStore } from "@/state/hooks";
 import type { Attempt } from "@/state/records/commit";
+import type { RefusedCard } from "@/state/table/refusedCards";
 import { selectRoundView } from "@/state/table/roundView";
 import type { CardEntry } from "@/storage/schema";
 import { ChartSheet } from "../../strategy/ChartSheet";
 import { RoundContext, useRound } from "../roundContext";
-import type { RefusedCard } from "../useRefusedCards";
 import { BlockedWinSheet } from "./BlockedWinSheet";
 import { CardSheet } from "./CardSheet";
 import { EndSheet } from "./EndSheet";

@@ -1,4 +1,10 @@
-import { type Card, cardsIn, isWin, ranksOf } from "@blackjack/rules";
+import {
+  type Card,
+  cardsIn,
+  isWin,
+  ranksOf,
+  standingOf,
+} from "@blackjack/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Field } from "@/components/ui/Field";
@@ -44,6 +50,15 @@ export function ResultSheet({
     form.extraSign === 0 &&
     deal.hands.every(({ doubledAfter }) => doubledAfter === null);
 
+  const standing = standingOf(deal, form.rules);
+  const asked =
+    standing.state === "asking" &&
+    (`panel.ask.${standing.question.about}` as const);
+  const doubt =
+    settlement.insurance === null
+      ? "finish.insuranceOpen"
+      : !form.savedResult && asked;
+
   function save(saving: Saving) {
     if (dispatch(saveResult(round.id, saving))) setBlocked(saving);
     else onSaved();
@@ -66,9 +81,9 @@ export function ResultSheet({
       onClose={onClose}
       footer={
         <>
-          {settlement.insurance === null && (
-            <Txt variant="small" ink="gold" centered>
-              {t("finish.insuranceOpen")}
+          {doubt && (
+            <Txt testID="result-doubt" variant="small" ink="gold" centered>
+              {t(doubt)}
             </Txt>
           )}
           <ResultButtons
