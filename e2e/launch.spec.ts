@@ -43,6 +43,18 @@ test("a window that is refused file storage, as Firefox's private one is, asks f
   await expect(page.getByRole("button")).toHaveCount(0);
 });
 
+test("fonts that don't load keep nobody from their records", async ({
+  page,
+  player,
+}) => {
+  await player.sitDown();
+  await player.tap("key-me-A");
+  await page.route(/\.ttf$/, (route) => route.fulfill({ body: "not a font" }));
+  await player.restart();
+  await player.tap("home-resume");
+  await expect(player.at("card-me")).toHaveText(["A"]);
+});
+
 test("a screen that can't be drawn shows its error and a way Home", async ({
   page,
   player,

@@ -59,6 +59,14 @@ async function assemble() {
   return { store, ads };
 }
 
+let early: ReturnType<typeof assemble> | undefined;
+
+/** Reads the records alongside the first render. The first launch takes it from there, and reports any failure. */
+export function launchEarly() {
+  early = assemble();
+  early.catch(() => {});
+}
+
 /** `onWaiting` hears why a launch that may yet succeed is taking long. */
 export async function launch(
   onWaiting: (reason: Failure) => void,
@@ -69,8 +77,10 @@ export async function launch(
   const stalled = setInterval(() => {
     if (!host.isWaitingForClaim()) onWaiting({ kind: "stalled" });
   }, STALLED_MS);
+  const assembling = early ?? assemble();
+  early = undefined;
   try {
-    return await assemble();
+    return await assembling;
   } catch (error) {
     await closeDatabase();
     return { failure: failureOf(error) };

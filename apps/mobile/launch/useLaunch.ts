@@ -1,24 +1,14 @@
-import Feather from "@expo/vector-icons/Feather";
-import { LeagueSpartan_400Regular } from "@expo-google-fonts/league-spartan/400Regular";
-import { LeagueSpartan_700Bold } from "@expo-google-fonts/league-spartan/700Bold";
-import { useFonts } from "expo-font";
 import { router } from "expo-router";
 import { useEffect, useState } from "react";
 import { host } from "@/storage/host";
 import { closeDatabase } from "@/storage/openDatabase";
 import { preferences } from "@/storage/preferences";
-import { FONTS } from "@/theme/tokens";
+import { loadFonts } from "./fonts";
 import { type Launch, launch } from "./launch";
-
-const FONT_FILES = {
-  [FONTS.regular]: LeagueSpartan_400Regular,
-  [FONTS.bold]: LeagueSpartan_700Bold,
-  ...Feather.font,
-};
 
 /** Null until the fonts, the saved language and the records are ready for the first paint. */
 export function useLaunch() {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [hasFonts, setHasFonts] = useState(false);
   const [language, setLanguage] = useState<string | null>(null);
   const [launched, setLaunched] = useState<Launch | null>(null);
   const [start] = useState(
@@ -27,6 +17,7 @@ export function useLaunch() {
 
   useEffect(() => {
     start();
+    loadFonts().then(() => setHasFonts(true));
     preferences
       .get("language")
       .catch(() => null)
@@ -44,6 +35,6 @@ export function useLaunch() {
       start();
     }, path);
 
-  if (!launched || !language || !(fontsLoaded || fontError)) return null;
+  if (!launched || !language || !hasFonts) return null;
   return { launched, language, relaunch };
 }

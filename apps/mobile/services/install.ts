@@ -1,6 +1,4 @@
-// A phone build already holds all of its files, and its storage is never evicted.
-export function keepOffline(): void {}
-
+// A phone's storage is never evicted.
 export function keepRecords(): void {}
 
 export const needsHomeScreen = (): boolean => false;

@@ -71,6 +71,12 @@ async function topUp(pool: Pool) {
     await pool.getFileHandle(crypto.randomUUID(), { create: true });
 }
 
+let onWorkerAsked = () => {};
+/** Resolves once the pool is checked and expo-sqlite is asked to start its worker. */
+export const workerAsked = new Promise<void>((resolve) => {
+  onWorkerAsked = resolve;
+});
+
 export async function openFile(database: string) {
   const root = await navigator.storage.getDirectory();
   const pool = await root.getDirectoryHandle("expo-sqlite", { create: true });
@@ -79,6 +85,7 @@ export async function openFile(database: string) {
     // A full disk has no room for spare files, and reading needs none.
     topUp(pool).catch(console.warn),
   ]);
+  onWorkerAsked();
   const db = await openDatabaseAsync(database);
   // Without the copy the records still open, and the next launch tries again.
   if (!hasCopy) await copyHeader(pool, database).catch(console.warn);

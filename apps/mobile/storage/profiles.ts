@@ -35,10 +35,3 @@ export async function findEntitlement(select: Select, profileId: string) {
   );
   return entitlement;
 }
-
-export async function findSignedInId(select: Select) {
-  const [profile] = await select<Pick<Profile, "id">>(
-    "SELECT id FROM profiles WHERE signedIn",
-  );
-  return profile?.id;
-}

@@ -1,4 +1,4 @@
-import type { Records, Session, Shoe, UndoAction } from "./schema";
+import type { Records, Shoe, TableName, UndoAction } from "./schema";
 import { type Select, selectRecords } from "./sql";
 
 /** A shoe is in memory if it is the one in view, a neighbour that a mend can reach, or one that Undo can. */
@@ -32,31 +32,35 @@ export async function readPlay(select: Select, shoes: Shoe[]) {
   return { shoes, rounds, cards };
 }
 
-/** A session with its rules, its undo steps and the list of its shoes. */
-export async function readSessionHead(select: Select, sessionId: string) {
+/** `id` is SQL, so that a query which finds the session can go inside these, with no wait for its answer. */
+async function readHead(select: Select, id: string, ...values: string[]) {
+  const read = <T extends TableName>(table: T, rest: string) =>
+    selectRecords(select, table, rest, ...values);
   const [shoes, sessions, ruleSets, undoActions] = await Promise.all([
-    selectRecords(select, "shoes", "WHERE sessionId = ?", sessionId),
-    selectRecords(select, "sessions", "WHERE id = ?", sessionId),
-    selectRecords(
-      select,
+    read("shoes", `WHERE sessionId = ${id}`),
+    read("sessions", `WHERE id = ${id}`),
+    read(
       "ruleSets",
-      "WHERE id = (SELECT ruleSetId FROM sessions WHERE id = ?)",
-      sessionId,
+      `WHERE id = (SELECT ruleSetId FROM sessions WHERE id = ${id})`,
     ),
-    selectRecords(
-      select,
-      "undoActions",
-      "WHERE sessionId = ? ORDER BY seq",
-      sessionId,
-    ),
+    read("undoActions", `WHERE sessionId = ${id} ORDER BY seq`),
   ]);
-  if (ruleSets.length !== 1) throw new Error("A session has lost its rules");
+  if (ruleSets.length < sessions.length)
+    throw new Error("A session has lost its rules");
   return { shoes, sessions, ruleSets, undoActions };
 }
 
-/** What the Table and Undo need of a session. */
-export async function readWorkingSet(select: Select, sessionId: string) {
-  const head = await readSessionHead(select, sessionId);
+/** A session with its rules, its undo steps and the list of its shoes. */
+export async function readSessionHead(select: Select, sessionId: string) {
+  const head = await readHead(select, "?", sessionId);
+  if (head.sessions.length === 0) throw new Error("There is no such session");
+  return head;
+}
+
+async function withPlay(
+  select: Select,
+  head: Awaited<ReturnType<typeof readHead>>,
+) {
   const shoes = shoesNeeded(
     head.shoes,
     lastShoeIndex(head.shoes),
@@ -65,23 +69,30 @@ export async function readWorkingSet(select: Select, sessionId: string) {
   return { ...head, ...(await readPlay(select, shoes)) };
 }
 
+/** What the Table and Undo need of a session. */
+export const readWorkingSet = async (select: Select, sessionId: string) =>
+  withPlay(select, await readSessionHead(select, sessionId));
+
 /** A profile with its latest session; null when there is no such profile. */
-export async function readProfile(
+async function readProfileBy(
   select: Select,
-  profileId: string,
+  id: string,
+  ...values: string[]
 ): Promise<Partial<Records> | null> {
-  const [profiles, entitlements, [latest]] = await Promise.all([
-    selectRecords(select, "profiles", "WHERE id = ?", profileId),
-    selectRecords(select, "entitlements", "WHERE profileId = ?", profileId),
-    select<Pick<Session, "id" | "status">>(
-      `SELECT id, status FROM sessions WHERE profileId = ? ORDER BY number DESC LIMIT 1`,
-      profileId,
+  const [profiles, entitlements, head] = await Promise.all([
+    selectRecords(select, "profiles", `WHERE id = ${id}`, ...values),
+    selectRecords(select, "entitlements", `WHERE profileId = ${id}`, ...values),
+    readHead(
+      select,
+      `(SELECT id FROM sessions WHERE profileId = ${id} ORDER BY number DESC LIMIT 1)`,
+      ...values,
     ),
   ]);
   if (profiles.length === 0) return null;
   if (entitlements.length === 0) throw new Error("A profile has lost its plan");
+  const [latest] = head.sessions;
   if (!latest) return { profiles, entitlements };
-  const play = await readWorkingSet(select, latest.id);
+  const play = await withPlay(select, head);
   if (
     latest.status === "active" &&
     !play.rounds.some(({ result }) => result === null)
@@ -89,6 +100,12 @@ export async function readProfile(
     throw new Error("The active session has lost its open round");
   return { profiles, entitlements, ...play };
 }
+
+export const readProfile = (select: Select, profileId: string) =>
+  readProfileBy(select, "?", profileId);
+
+export const readSignedInProfile = (select: Select) =>
+  readProfileBy(select, "(SELECT id FROM profiles WHERE signedIn)");
 
 export async function findRound(
   select: Select,

@@ -2,9 +2,9 @@ import { FULL_CREDITS } from "@blackjack/rules";
 import { hashPassword, passwordMatches } from "@/auth/passwords";
 import { canHash } from "@/auth/pbkdf2";
 import type { IdentityProblem } from "@/services/google/identity";
-import { findAccount, findProfile, findSignedInId } from "@/storage/profiles";
+import { findAccount, findProfile } from "@/storage/profiles";
 import type { Edit, Profile, Records } from "@/storage/schema";
-import { readProfile } from "@/storage/workingSet";
+import { readProfile, readSignedInProfile } from "@/storage/workingSet";
 import type { Dependencies } from "../dependencies";
 import { refreshPlan } from "../entitlement/thunks";
 import type { Thunk } from "../makeStore";
@@ -63,10 +63,7 @@ export const resumeProfile =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, { database }) => {
     const before = getState().records;
-    const records = await database.read(async (select) => {
-      const id = await findSignedInId(select);
-      return id ? readProfile(select, id) : null;
-    });
+    const records = await database.read(readSignedInProfile);
     // A card tapped meanwhile isn't in what was read.
     if (getState().records !== before) return dispatch(resumeProfile());
     dispatch(records ? openProfile(records) : profileOpened(null));
