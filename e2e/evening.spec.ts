@@ -43,7 +43,7 @@ function playFor(cards, upcard, handCount) {
   return first === "D" && cards.length > 2 ? second : first;
 }
 
-const BUTTONS = { insure: "table-insured", nextHand: "next-hand" };
+const BUTTONS = { insure: "table-insured", toNextHand: "next-hand" };
 const idOf = (tap) =>
   tap.row
     ? `key-${tap.row}-${tap.rank}`
@@ -117,7 +117,7 @@ test("three shoes at a seven-seat table match the chips after every round", asyn
       "split",
       "double",
       "insure",
-      "nextHand",
+      "toNextHand",
       "0 boxes",
       "2 boxes",
     ]),

@@ -1,6 +1,6 @@
 import { within } from "@/lib/within";
 import type { Backlog } from "./backlog";
-import { type Failure, failureOf, StorageError } from "./failures";
+import { type Failure, failureOf } from "./failures";
 import { host } from "./host";
 import type { Edit } from "./schema";
 import type { Select } from "./sql";
@@ -10,6 +10,7 @@ const LONGEST_RETRY_MS = 60_000;
 const RETRY_GROWTH = 1.05;
 const LONGEST_WRITE_MS = 3000;
 const LONGEST_READ_MS = 15_000;
+const LONGEST_STALLED_READ_MS = 5000;
 const NO_ANSWER = "The database doesn't answer";
 
 /** The one queue in front of the database. */
@@ -31,6 +32,7 @@ export function queuedDatabase(
   let failure: Failure | null = null;
   let failedWrites = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
+  let stall: typeof retry;
   let listener = (_failure: Failure | null) => {};
 
   function report(next: Failure | null) {
@@ -45,27 +47,43 @@ export function queuedDatabase(
     return result;
   }
 
+  /** A stall is a wait in which nothing is written. Quick taps can keep a healthy queue busy for longer. */
+  function watchForStall() {
+    stall ??= setTimeout(
+      () => report({ kind: "stalled", detail: NO_ANSWER }),
+      LONGEST_WRITE_MS,
+    );
+  }
+
+  function stopWatching() {
+    clearTimeout(stall);
+    stall = undefined;
+  }
+
   async function writeAll() {
     clearTimeout(retry);
     try {
       if (failedWrites >= host.mostFailedWrites)
         throw new Error("Too many writes have failed");
-      while (!backlog.isEmpty()) await backlog.write();
+      while (!backlog.isEmpty()) {
+        watchForStall();
+        await backlog.write();
+        stopWatching();
+      }
     } catch (error) {
       const wait = FIRST_RETRY_MS * RETRY_GROWTH ** failedWrites++;
       retry = setTimeout(writeSoon, Math.min(wait, LONGEST_RETRY_MS));
       report(failureOf(error));
       throw error;
+    } finally {
+      stopWatching();
     }
     report(null);
   }
 
   function flush() {
-    const stall = setTimeout(
-      () => report({ kind: "stalled", detail: NO_ANSWER }),
-      LONGEST_WRITE_MS,
-    );
-    return inTurn(writeAll).finally(() => clearTimeout(stall));
+    watchForStall();
+    return inTurn(writeAll);
   }
 
   function writeSoon() {
@@ -82,10 +100,8 @@ export function queuedDatabase(
     },
     flush,
     async read(query) {
-      if (failure?.kind === "stalled")
-        throw new StorageError("stalled", NO_ANSWER);
       return within(
-        LONGEST_READ_MS,
+        failure?.kind === "stalled" ? LONGEST_STALLED_READ_MS : LONGEST_READ_MS,
         inTurn(() => backlog.readThrough(query)),
       );
     },

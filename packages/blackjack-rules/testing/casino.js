@@ -107,7 +107,7 @@ export function playRound({ chance }, shoe, { bets, others, rules }) {
   for (const hand of hands) {
     while (!isDone(hand) && !hand.stands) play(hand);
     if (hand.stands && !hands.slice(hands.indexOf(hand) + 1).every(isDone))
-      taps.push("nextHand");
+      taps.push("toNextHand");
   }
   for (let seat = 0; seat < others; seat++) if (chance(0.7)) deal("others");
   while (

@@ -4,7 +4,6 @@ import { useSkin } from "@/theme/useSkin";
 export type IconName = keyof typeof Feather.glyphMap;
 
 const MIRRORED: Partial<Record<IconName, IconName>> = {
-  "arrow-right": "arrow-left",
   "chevron-left": "chevron-right",
   "chevron-right": "chevron-left",
 };

@@ -85,7 +85,7 @@ const OVERSIGHTS = {
     table.move("select", card.hand);
     table.move("double");
   },
-  nextHand(table, card) {
+  toNextHand(table, card) {
     table.tap(card);
     table.moveTo(table.newest(), card);
   },

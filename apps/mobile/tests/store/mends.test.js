@@ -75,7 +75,11 @@ describe("two deals in one round", () => {
 
   describe.each([
     ["d9 m10 m7 dK", ["10 7"], -10],
-    ["d9 m8 m8 split m10 nextHand m3 double m4 dK", ["8 10", "8 3 4 x2"], -30],
+    [
+      "d9 m8 m8 split m10 toNextHand m3 double m4 dK",
+      ["8 10", "8 3 4 x2"],
+      -30,
+    ],
   ])("of which the second is %s", (second, hands, payout) => {
     test.each([
       ["two rounds later", twoMore, [-3, -4]],

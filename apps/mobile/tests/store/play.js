@@ -41,7 +41,7 @@ export const playOn = (phone) => ({
       expect(phone.run(recordCard(OPEN_ROUND, row, rank))).toBeUndefined();
   },
   move: (kind, hand) => phone.run(playMove(OPEN_ROUND, { kind, hand })),
-  /** Taps on the Table: "d6 m8 m8 split m3 double o10 nextHand hand1 insure save". */
+  /** Taps on the Table: "d6 m8 m8 split m3 double o10 toNextHand hand1 insure save". */
   enter(taps) {
     for (const tap of taps.split(" ").filter(Boolean)) {
       const [, row, rank] = tap.match(/^([dmo])([\dAJQK]+)$/) ?? [];

@@ -2,7 +2,7 @@ import type { KnownRules } from "../strategy/tableRules";
 import { spotOf } from "./hands";
 import { dealFrom } from "./parting";
 import { canSplit, handToDouble, secondDealInPlay } from "./play";
-import { nextHand, selectedHand } from "./selection";
+import { handAfter, selectedHand } from "./selection";
 import { canUnsplit } from "./splits";
 import type { Deal } from "./types";
 
@@ -28,6 +28,6 @@ export function controlsOf(deal: Deal, rules: KnownRules): Controls {
     canDouble: toDouble !== null,
     doubled: spotOf(deal, toDouble ?? selected).doubled,
     doubleMeans: toDouble === selected ? null : toDouble,
-    hasNextHand: nextHand(deal, rules) !== null,
+    hasNextHand: handAfter(deal, rules) !== null,
   };
 }

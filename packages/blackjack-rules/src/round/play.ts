@@ -10,7 +10,7 @@ import {
 } from "./hands";
 import { isBust, secondDealStart } from "./progress";
 import {
-  nextHand,
+  handAfter,
   pickedHand,
   pickHand,
   selectedHand,
@@ -91,8 +91,8 @@ export function makeMove(deal: Deal, move: Move, rules: KnownRules): Deal {
   switch (move.kind) {
     case "select":
       return picked;
-    case "nextHand": {
-      const next = nextHand(deal, rules);
+    case "toNextHand": {
+      const next = handAfter(deal, rules);
       return next === null ? deal : pickHand(deal, next);
     }
     case "split":

@@ -54,7 +54,7 @@ export function selectedHand(deal: Deal, rules: TableRules): number {
 }
 
 /** Where Next hand leads. */
-export function nextHand(deal: Deal, rules: TableRules): number | null {
+export function handAfter(deal: Deal, rules: TableRules): number | null {
   const later = [...deal.hands.keys()].slice(selectedHand(deal, rules) + 1);
   return later.find((index) => takesCards(deal, index, rules)) ?? null;
 }

@@ -25,7 +25,8 @@ export type Insurance = "none" | "taken" | "won" | "lost";
 
 /** What the player does with their hands between cards. */
 export type Move =
-  { kind: "split" | "double" | "nextHand" } | { kind: "select"; hand: number };
+  | { kind: "split" | "double" | "toNextHand" }
+  | { kind: "select"; hand: number };
 
 /** `after` is the `seq` of my newest card at the time. */
 export type TimedMove = Move & { after: number };

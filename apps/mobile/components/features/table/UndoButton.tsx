@@ -151,6 +151,6 @@ export function UndoButton({ open }: { open: (sheet: OpenSheet) => void }) {
 
 const styles = StyleSheet.create({
   words: { paddingHorizontal: 4, justifyContent: "center" },
-  title: { lineHeight: 15 },
-  step: { top: 0, lineHeight: 13 },
+  title: { lineHeight: 17 },
+  step: { top: 0, lineHeight: 12 },
 });

@@ -7,7 +7,7 @@ export type TableAnchor =
   | `result:${Result}`
   | "split"
   | "double"
-  | "nextHand"
+  | "toNextHand"
   | "save"
   | "finishRound"
   | "stake"

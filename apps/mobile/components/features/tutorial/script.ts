@@ -53,7 +53,7 @@ export const LESSONS: readonly {
     steps: [
       { text: "split", tap: "split", deal: { dealer: ["6"], me: ["8", "8"] } },
       { text: "splitFirst", tap: "me:10" },
-      { text: "nextHand", tap: "nextHand" },
+      { text: "toNextHand", tap: "toNextHand" },
       { text: "splitSecond", tap: "me:9" },
       {
         text: "splitWin",

@@ -135,7 +135,7 @@ export function CardStrip({
 }
 
 const useStyles = themed((skin) => ({
-  more: { alignSelf: "center" },
+  more: { flexShrink: 0, alignSelf: "center" },
   // The cards keep their order in every language, but stay beside the row's heading.
   cards: {
     flexGrow: 1,

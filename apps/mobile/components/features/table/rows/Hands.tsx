@@ -189,7 +189,7 @@ const useStyles = themed((skin) => ({
     gap: HAND_GAP,
     justifyContent: skin.rightToLeft ? "flex-end" : "flex-start",
   },
-  more: { alignSelf: "center" },
+  more: { flexShrink: 0, alignSelf: "center" },
   hand: {
     flexDirection: "row",
     padding: 1,

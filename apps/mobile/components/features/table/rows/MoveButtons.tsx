@@ -83,20 +83,20 @@ export function MoveButtons({ several }: { several: boolean }) {
   const { roomy, keyGap } = useMetrics();
   const controls = useRound((view) => view.controls);
   const play = useRound(shownPlay);
-  const make = (kind: "split" | "double" | "nextHand") =>
+  const make = (kind: "split" | "double" | "toNextHand") =>
     dispatch(playMove(roundId, { kind }));
   return (
     <View style={[styles.buttons, { gap: keyGap }]}>
       {(several || controls.hasNextHand) && (
         <MoveButton
           testID="next-hand"
-          anchor="nextHand"
-          aria-label={t("table.nextHand")}
-          label={roomy && several ? t("table.nextHand") : undefined}
+          anchor="toNextHand"
+          aria-label={t("table.toNextHand")}
+          label={roomy && several ? t("table.toNextHand") : undefined}
           icon="arrow-right"
           litBy={(play === "stand" || play === "surrender") && play}
           disabled={!controls.hasNextHand}
-          onTap={() => make("nextHand")}
+          onTap={() => make("toNextHand")}
         />
       )}
       <MoveButton
