@@ -1,5 +1,5 @@
 import { screen } from "expo-router/testing-library";
-import { LESSONS } from "@/components/features/tutorial/script";
+import { STEPS } from "@/components/features/tutorial/script";
 import {
   buyVip,
   continueAsGuest,
@@ -122,7 +122,7 @@ test("10. the tutorial leaves History as it was", async () => {
   expect(sessions).toEqual([expect.stringContaining("1 round")]);
 
   await tap("back", "home-tutorial");
-  expect(await followTutorial()).toHaveLength(LESSONS.length);
+  expect(await followTutorial()).toHaveLength(STEPS.length);
   await tap("home-history");
   expect(textsOf("history-session")).toEqual(sessions);
 });
