@@ -157,6 +157,25 @@ test("a tap above a sheet closes it and records no card", async ({
   await expect(player.at("card-dealer")).toHaveText(["7"]);
 });
 
+for (const [name, opener, field] of [
+  ["result", ["finish-round"], "field-stake"],
+  ["stake", ["stake-chip"], "field-stake"],
+  ["session", ["open-rounds", "edit-session"], "field-balance"],
+])
+  test(`a tap above the ${name} sheet keeps what was typed`, async ({
+    page,
+    player,
+  }) => {
+    await player.tap(...opener);
+    await player.at(field).fill("35");
+    await expect(page.getByTestId("stray-tap-guard")).toHaveCount(0);
+    await page.touchscreen.tap(180, 20);
+    await expect(player.at(field)).not.toBeFocused();
+    await expect(player.at(field)).toHaveValue("35");
+    await sheet(page).getByTestId("back").tap();
+    await expect(sheet(page)).toBeHidden();
+  });
+
 test("the keyboard stays in a sheet, and Escape returns it to the opener", async ({
   page,
   player,

@@ -60,6 +60,9 @@ export function EditSessionSheet({
   return (
     <Sheet
       title={t("history.edit")}
+      edited={
+        nameText !== session.name || balance.value !== session.startBalance
+      }
       onClose={onClose}
       footer={
         <Line style={styles.buttons}>

@@ -2,6 +2,7 @@ import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
@@ -27,11 +28,14 @@ import { useSpareHistoryEntry } from "./systemBack";
  */
 export function Sheet({
   title,
+  edited,
   onClose,
   footer,
   children,
 }: {
   title: string;
+  /** It holds unsaved changes, so a tap above it only puts the keyboard away. */
+  edited?: boolean;
   onClose: () => void;
   footer?: ReactNode;
   children?: ReactNode;
@@ -52,8 +56,8 @@ export function Sheet({
           aria-hidden
           role="none"
           tabIndex={-1}
-          anchor="closeSheet"
-          onPress={onClose}
+          anchor={edited ? undefined : "closeSheet"}
+          onPress={edited ? Keyboard.dismiss : onClose}
           style={layout.fill}
         />
       </View>

@@ -46,6 +46,7 @@ export function StakeSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet
       title={t("common.stake")}
+      edited={typed.value !== current || boxes !== session.boxes}
       onClose={onClose}
       footer={
         <Button

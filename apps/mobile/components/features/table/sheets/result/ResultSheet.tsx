@@ -78,6 +78,7 @@ export function ResultSheet({
       title={t(round.result ? "finish.correctTitle" : "finish.title", {
         number: round.number,
       })}
+      edited={form.edited}
       onClose={onClose}
       footer={
         <>

@@ -65,6 +65,7 @@ export function useResultForm(secondDeal: Card | undefined) {
     /** Zero until the player asks for a further amount. */
     extraSign,
     setExtraSign,
+    edited: draft !== saved || Object.keys(typed).length > 0,
     isValid: Object.values(fields).every(({ problem }) => !problem),
     showProblems() {
       setSubmitted(true);
