@@ -5,7 +5,7 @@ import { RADIUS, TARGET } from "@/theme/tokens";
 import { styleEach, themed, useSkin } from "@/theme/useSkin";
 import { useMetrics } from "../metrics";
 
-export const PADDING = 12;
+const PADDING = 12;
 /** What the chart's icon takes of a panel's first line. */
 export const CORNER = 22;
 
