@@ -3,13 +3,23 @@ import type { Edit } from "@/storage/schema";
 import type { Attempt } from "../records/commit";
 import { changedFields, put, set } from "../records/edits";
 import { applyUndoable, type Step } from "../undo/steps";
-import { type RoundView, selectRoundView } from "./roundView";
+import { type RoundView, revisionIn, selectRoundView } from "./roundView";
+
+/** A card of mine that is added to a finished round comes after the dealer's, yet starts no deal. */
+function addsLateCard(view: RoundView, after: Deal) {
+  const holdsTwoDeals = (deal: Deal) =>
+    revisionIn({ ...view, deal })?.state === "secondDeal";
+  return (
+    after.cards.length > view.cards.length &&
+    after.cards.at(-1)?.row === "me" &&
+    holdsTwoDeals(after) &&
+    !holdsTwoDeals(view.deal)
+  );
+}
 
 /** The edits that make the records hold the deal that the engine has returned. */
-export function dealEdits(
-  { round, deal: before }: Pick<RoundView, "round" | "deal">,
-  { cards, ...play }: Deal,
-): Edit[] {
+export function dealEdits(view: RoundView, { cards, ...play }: Deal): Edit[] {
+  const { round, deal: before } = view;
   const edits: Edit[] = [];
   let mineChanged = play.hands !== before.hands;
   for (const card of new Set([...before.cards, ...cards])) {
@@ -32,6 +42,8 @@ export function dealEdits(
     edits.push(
       set("rounds", round.id, { pick: play.pick, heldMoves: play.heldMoves }),
     );
+  if (round.result && addsLateCard(view, { ...play, cards }))
+    edits.push(set("rounds", round.id, { oneDeal: true }));
   return edits;
 }
 

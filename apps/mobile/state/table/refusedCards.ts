@@ -1,11 +1,16 @@
-import { areBetsClosed, type Card, insertCard } from "@blackjack/rules";
+import {
+  areBetsClosed,
+  type Card,
+  insertCard,
+  type LateCard,
+} from "@blackjack/rules";
 import type { Thunk } from "../makeStore";
 import { lacks } from "./cardThunks";
 import { changeDeal } from "./dealEdits";
 import { OPEN_ROUND, type RoundView, selectRoundView } from "./roundView";
 
 /** A card that the shoe had no room for, with the place that it would have taken. */
-export type RefusedCard = Omit<Card, "id"> & {
+export type RefusedCard = Omit<LateCard, "id"> & {
   roundId: string;
   afterRound: boolean;
 };
@@ -21,6 +26,7 @@ export function refusedAt(
     rank,
     handIndex,
     seq: view.nextSeq,
+    pick: afterRound ? null : view.deal.pick,
     roundId: view.round.id,
     afterRound,
   };
@@ -45,12 +51,16 @@ export const recordRefused =
     for (const card of [...cards].reverse()) {
       const roundId = roundFor(card, selectRoundView(getState(), OPEN_ROUND));
       if (!roundId) continue;
-      const { row, rank, handIndex, seq } = card;
+      const { row, rank, handIndex, seq, pick } = card;
       if (lacks(selectRoundView(getState(), roundId), rank)) left.unshift(card);
       else
         dispatch(
-          changeDeal(roundId, { type: "add", card }, ({ deal }) =>
-            insertCard(deal, { id: newId(), row, rank, handIndex, seq }),
+          changeDeal(roundId, { type: "add", card }, ({ deal, rules }) =>
+            insertCard(
+              deal,
+              { id: newId(), row, rank, handIndex, seq, pick },
+              rules,
+            ),
           ),
         );
     }

@@ -3,6 +3,7 @@ import {
   dealBegunEarly,
   dealFrom,
   type Ending,
+  isShuffleAfter,
   type Result,
   termsOf,
   unresolvedEnding,
@@ -63,9 +64,12 @@ function finishing(
   const { bets, insurance, extra } = ending.deal;
   const handedOn =
     secondDeal && dealFrom(view.deal, secondDeal, nextBets(session), rules);
-  const shuffle = round.shuffleAfter
-    ? shuffleAfter(dependencies, view.shoe)
-    : undefined;
+  const shuffleWaits =
+    !!handedOn && isShuffleAfter(handedOn, round.shuffleAfter);
+  const shuffle =
+    round.shuffleAfter && !shuffleWaits
+      ? shuffleAfter(dependencies, view.shoe)
+      : undefined;
   const next = newRound(
     dependencies,
     session,
@@ -84,10 +88,14 @@ function finishing(
       edits: [
         set("rounds", round.id, {
           ...savedFields(view, saving),
+          shuffleAfter: shuffleWaits ? 0 : round.shuffleAfter,
           createdAt: dependencies.now(),
         }),
         ...(shuffle?.edits ?? []),
-        put("rounds", next),
+        put("rounds", {
+          ...next,
+          shuffleAfter: shuffleWaits ? round.shuffleAfter : 0,
+        }),
         ...cardEdits(next.id, handedOn?.cards),
       ],
     },
@@ -107,7 +115,7 @@ function partingEdits(
   const { round, next, session, rules } = view;
   const deal = dealFrom(view.deal, first, round.nextBets ?? round.bets, rules);
   const shuffledBefore =
-    round.shuffleAfter > 0 && round.shuffleAfter < first.seq;
+    round.shuffleAfter > 0 && !isShuffleAfter(deal, round.shuffleAfter);
   const shoe = (shuffledBefore && view.shoeAfter) || view.shoe;
   const joined =
     next?.shoeId === shoe.id &&

@@ -5,6 +5,7 @@ import {
   type Deal,
   gapsIn,
   ranksOf,
+  revisionOf,
   rowsOf,
   selectedHand,
   spotOf,
@@ -127,3 +128,7 @@ export const selectRoundView = createSelector(
 );
 
 export type RoundView = ReturnType<typeof selectRoundView>;
+
+/** A finished round is edited as one deal, but its cards are judged as they were entered. */
+export const revisionIn = ({ deal, round, rules }: RoundView) =>
+  revisionOf({ ...deal, oneDeal: round.oneDeal }, round.payout, rules);

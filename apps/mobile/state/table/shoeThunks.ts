@@ -1,5 +1,6 @@
 import {
   type Decks,
+  latestDealStart,
   overdrawn,
   pipsLabel,
   type Rank,
@@ -59,6 +60,17 @@ export const startShoeAt =
     }
     return dispatch(applyUndoable(view, { type: "newShoe", edits }));
   };
+
+/** The cards on the table are the new shoe's. Under "New deal?", the shuffle waits between the two deals until they are parted. */
+export const startShoeWithDeal = (): Attempt => (dispatch, getState) => {
+  const view = selectRoundView(getState(), OPEN_ROUND);
+  const first = latestDealStart(view.deal, view.rules);
+  if (!first) return dispatch(startShoeAt(OPEN_ROUND));
+  const edits = changedFields("rounds", view.round, {
+    shuffleAfter: first.seq - 1,
+  });
+  return dispatch(applyUndoable(view, { type: "newShoe", edits }));
+};
 
 /** Mends a New shoe that was tapped late: this round, and the later ones of its shoe, join the next. */
 export const startNextShoeAt =

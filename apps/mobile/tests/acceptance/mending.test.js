@@ -109,6 +109,17 @@ test("parting a finished round asks for each result", async () => {
   expect(shown("table-balance")).toHaveTextContent("500");
 });
 
+test("the editor offers to part a round that was saved with two deals", async () => {
+  await deal({ me: [10, 7], dealer: [10, 8, 6] });
+  await tap("finish-round", "result-unresolved", "round-result");
+  expect(screen.queryByTestId("take-cards-amount")).toBeNull();
+  await tap("part-deals");
+  expect(shown("result-loss")).toHaveAccessibleName(/Suggested/);
+  await tap("result-loss", "back");
+  expect(rows()).toEqual(["6", "", ""]);
+  expect(shown("table-balance")).toHaveTextContent("490");
+});
+
 describe("a refused card", () => {
   beforeEach(async () => {
     await deal({ others: Array(24).fill("A") });
@@ -122,6 +133,37 @@ describe("a refused card", () => {
     await tap("missed-shuffle", "shoe-round");
     expect(rows()).toEqual(["5", "7 A A 4", ""]);
     expect(shown("cards-seen")).toHaveTextContent("8 / 312 seen");
+  });
+
+  test("of mine takes its box's turn in the deal", async () => {
+    await tap("stake-chip", "boxes-2", "form-submit");
+    await deal({ me: [10, "A", 2, 9], dealer: [6] });
+    await tap("missed-shuffle", "confirm");
+    expect(textsOf("card-me")).toEqual(["10", "2"]);
+    await tap("hand-2");
+    expect(textsOf("card-me")).toEqual(["A", "9"]);
+  });
+
+  test("of mine leaves later cards in the hand that was chosen for them", async () => {
+    await deal({ dealer: [6], me: [8, 8] });
+    await tap(
+      "split",
+      "key-me-A",
+      "next-hand",
+      "key-me-5",
+      "missed-shuffle",
+      "confirm",
+    );
+    expect(textsOf("card-me")).toEqual(["8", "5"]);
+    await tap("hand-1");
+    expect(textsOf("card-me")).toEqual(["8", "A"]);
+  });
+
+  test("of mine keeps Finish round from suggesting a result", async () => {
+    await deal({ me: [10, 6, "A"], dealer: [7, 10] });
+    await tap("finish-round");
+    expect(screen.getByText(/Not recorded yet/)).toBeVisible();
+    expect(shown("result-loss")).not.toHaveAccessibleName(/Suggested/);
   });
 
   test("of the others' gives way to the advice, and still waits for the shuffle", async () => {

@@ -1,4 +1,3 @@
-import { endingByCards } from "@blackjack/rules";
 import { closeSession } from "@/state/session/thunks";
 import {
   correctRank,
@@ -9,11 +8,12 @@ import {
 import { mendSplit } from "@/state/table/handThunks";
 import { loadRound } from "@/state/table/loadRound";
 import { removeRound } from "@/state/table/resultThunks";
-import { OPEN_ROUND } from "@/state/table/roundView";
+import { OPEN_ROUND, revisionIn } from "@/state/table/roundView";
 import {
   removeShuffle,
   shuffleAfterRound,
   startShoeAt,
+  startShoeWithDeal,
   toggleMissedCards,
 } from "@/state/table/shoeThunks";
 import { changeWager } from "@/state/table/stakeThunks";
@@ -170,11 +170,77 @@ test("cards that overturn a result set by hand change no money, and offer their 
   phone.enter("d6 m6 m5 double m9");
   const id = phone.finish("win");
   for (const rank of ["5", "K"]) phone.run(recordCard(id, "dealer", rank));
-  const { deal, round, rules } = phone.view(id);
-  expect([
-    round.payout,
-    endingByCards(deal, round.payout, rules).payout,
-  ]).toEqual([20_000, -20_000]);
+  const view = phone.view(id);
+  expect([view.round.payout, revisionIn(view).ending.payout]).toEqual([
+    20_000, -20_000,
+  ]);
+});
+
+describe("a finished round's cards", () => {
+  test.each([
+    ["d10 m10 m7 d8 d6", "unresolved", "secondDeal"],
+    ["d10 m10 m7 d8 d6", "loss", "secondDeal"],
+    ["d10 m10 m9 d8 m10", "win", "secondDeal"],
+    ["d10 m10 m9 d8 d6 m10 m2", "unresolved", "secondDeal"],
+    ["d6 m6 m5 m3 d10 d4", "unresolved", "asking"],
+  ])("offer no amount for %s saved as %s", (taps, result, state) => {
+    phone.enter(taps);
+    const id = phone.finish(result);
+    expect(revisionIn(phone.view(id)).state).toBe(state);
+    phone.run(recordCard(id, "me", "10"));
+    if (state === "secondDeal")
+      expect(revisionIn(phone.view(id)).state).toBe(state);
+  });
+
+  test("take a card of mine that was missed as their own", () => {
+    phone.enter("d10 m10 m2 d9 save");
+    const { id } = phone.view().previous;
+    phone.run(recordCard(id, "me", "8"));
+    expect(revisionIn(phone.view(id)).ending.payout).toBe(10_000);
+  });
+});
+
+describe("New shoe under New deal?", () => {
+  const FIRST = "d10 m10 m9 d8";
+  const yes = () =>
+    phone.save(OPEN_ROUND, "win", undefined, phone.view().standing.first);
+  const shoeAndSeen = () => [phone.view().shoe.index, phone.view().seen.length];
+  beforeEach(() => phone.enter(`d10 m10 m7 d9 save ${FIRST}`));
+
+  test("starts with the deal on the table", () => {
+    phone.enter("d6 m10 m2");
+    phone.run(startShoeWithDeal());
+    yes();
+    expect(shoeAndSeen()).toEqual([2, 3]);
+  });
+
+  test("starts with the last of three deals", () => {
+    phone.enter(`${FIRST} d6 m10 m2`);
+    phone.run(startShoeWithDeal());
+    yes();
+    expect(shoeAndSeen()).toEqual([1, 15]);
+    yes();
+    expect(shoeAndSeen()).toEqual([2, 3]);
+  });
+
+  test("comes between the deals when it was marked before the second", () => {
+    phone.run(shuffleAfterRound(true));
+    phone.enter("m5 d6");
+    yes();
+    expect(phone.view()).toMatchObject({
+      shoe: { index: 2 },
+      seen: ["5", "6"],
+    });
+  });
+
+  test("follows the deal on the table", () => {
+    phone.enter("d6 m10 m2");
+    phone.run(shuffleAfterRound(true));
+    yes();
+    expect(shoeAndSeen()).toEqual([1, 11]);
+    phone.enter("d10 d10 save");
+    expect(shoeAndSeen()).toEqual([2, 0]);
+  });
 });
 
 describe("the missed-cards mark", () => {

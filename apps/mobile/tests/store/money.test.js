@@ -1,9 +1,9 @@
-import { endingByCards, endingOf, setOutcome } from "@blackjack/rules";
+import { endingOf, setOutcome } from "@blackjack/rules";
 import { everyRuleMarked } from "@/state/draft/confirmations";
 import { changeRules } from "@/state/session/ruleThunks";
 import { closeSession } from "@/state/session/thunks";
 import { saveResult } from "@/state/table/resultThunks";
-import { OPEN_ROUND } from "@/state/table/roundView";
+import { OPEN_ROUND, revisionIn } from "@/state/table/roundView";
 import { changeWager } from "@/state/table/stakeThunks";
 import { undoAsUnresolved } from "@/state/undo/thunks";
 import { atTable } from "./phone";
@@ -68,8 +68,7 @@ test.each([
         confirmed: everyRuleMarked(true),
       }),
     );
-    const { deal, round, rules } = phone.view(phone.view().previous.id);
-    expect(endingByCards(deal, round.payout, rules)).toBeNull();
+    expect(revisionIn(phone.view(phone.view().previous.id))).toBeNull();
   },
 );
 

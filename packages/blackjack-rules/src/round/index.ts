@@ -4,7 +4,6 @@ export { creditsAfter, FULL_CREDITS } from "./credits";
 export {
   type Ending,
   endingAs,
-  endingByCards,
   endingOf,
   hasPlayersOutcome,
   setOutcome,
@@ -24,6 +23,7 @@ export {
   canSplitLate,
   changeRank,
   insertCard,
+  type LateCard,
   moveCard,
   removeCard,
   splitLate,
@@ -37,7 +37,13 @@ export {
   toggleInsurance,
   underTerms,
 } from "./outcomes";
-export { dealBefore, dealBegunEarly, dealFrom } from "./parting";
+export {
+  dealBefore,
+  dealBegunEarly,
+  dealFrom,
+  isShuffleAfter,
+  latestDealStart,
+} from "./parting";
 export {
   isWin,
   MAX_STAKE,
@@ -62,7 +68,13 @@ export { selectedHand } from "./selection";
 export { type SessionTotals, totalsAfter } from "./sessionTotals";
 export { type SettledHand, type Settlement, settle } from "./settle";
 export { unsplitHand } from "./splits";
-export { answer, type Question, type Standing, standingOf } from "./standing";
+export {
+  answer,
+  type Question,
+  revisionOf,
+  type Standing,
+  standingOf,
+} from "./standing";
 export type {
   Card,
   Deal,

@@ -58,6 +58,22 @@ export function dealFrom(
   return replay(emptyDeal(bets), cards, moves, rules);
 }
 
+/** The first card of the deal now on the table, where earlier deals lie in the same round. */
+export function latestDealStart(
+  deal: Deal,
+  rules: KnownRules,
+): Card | undefined {
+  const first = secondDealStart(deal, rules);
+  if (!first) return;
+  return (
+    latestDealStart(dealFrom(deal, first, deal.bets, rules), rules) ?? first
+  );
+}
+
+/** Whether a shuffle that was marked after this `seq` ends the second deal, not the first. */
+export const isShuffleAfter = ({ cards }: Deal, markedAfter: number) =>
+  cards.some(({ row, seq }) => row !== "others" && seq <= markedAfter);
+
 /**
  * The next round with a second deal's cards put before its own, where those were only its beginning:
  * the round before it was saved a few cards late. Null where the second deal is a round by itself.

@@ -1,8 +1,9 @@
 import type { KnownRules } from "../strategy/tableRules";
 import { totalOf } from "../totals";
-import { type Ending, endingOf, setOutcome } from "./endings";
+import { type Ending, endingByCards, endingOf, setOutcome } from "./endings";
 import { cardsOfHand, handAt, playedHands, spotOf, withHand } from "./hands";
 import { dealerHasBlackjack, insuranceOf } from "./outcomes";
+import type { Money } from "./payout";
 import { advisedPlay } from "./play";
 import {
   dealerRanks,
@@ -94,4 +95,25 @@ export function standingOf(deal: Deal, rules: KnownRules): Standing {
     cause: causeOf(deal, dealerTotal),
     dealerTotal,
   };
+}
+
+/** What the cards of a finished round call for. */
+export type Revision =
+  | Extract<Standing, { state: "secondDeal" | "asking" }>
+  | { state: "otherAmount"; ending: Ending };
+
+/** Null where the cards have nothing against the saved amount. As at the table, a doubt comes before any amount. */
+export function revisionOf(
+  deal: Deal,
+  saved: Money | null,
+  rules: KnownRules,
+): Revision | null {
+  const first = secondDealStart(deal, rules);
+  if (first) return { state: "secondDeal", first };
+  const ending = endingByCards(deal, saved, rules);
+  if (!ending) return null;
+  const question = questionOf(ending.deal, rules);
+  return question
+    ? { state: "asking", question }
+    : { state: "otherAmount", ending };
 }

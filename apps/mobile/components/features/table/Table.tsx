@@ -68,14 +68,23 @@ export function Table({
   heightTaken?: number;
 }) {
   const [sheet, open] = useState<OpenSheet | null>(null);
-  const { record, refused, shown, hide, discard } = useRefusedCards();
+  const { record, refused, missing, shown, hide, discard } = useRefusedCards();
   const openNewShoe = () =>
     open({ kind: "newShoe", refused: shown ? refused : [], onPlaced: hide });
   useScreenAwake();
 
   return (
     <Page
-      sheet={sheet && <TableSheet sheet={sheet} open={open} links={links} />}
+      sheet={
+        sheet && (
+          <TableSheet
+            sheet={sheet}
+            open={open}
+            links={links}
+            missing={missing}
+          />
+        )
+      }
     >
       <TableHeader
         onBack={sheet ? null : links.back}

@@ -22,6 +22,9 @@ export function useRefusedCards() {
   }));
   const [refused, setRefused] = useState<readonly RefusedCard[]>([]);
   const [shown, show] = useState<RefusedCard>();
+  const inHands = refused.filter(
+    (card) => card.roundId === roundId && card.row !== "others",
+  );
 
   const retry = useEffectEvent(() => {
     if (refused.length === 0) return;
@@ -35,12 +38,7 @@ export function useRefusedCards() {
 
   const record: OnKey = (row, rank) => {
     if (!store.dispatch(recordCard(OPEN_ROUND, row, rank))) {
-      if (shown)
-        show(
-          refused.find(
-            (card) => card.roundId === roundId && card.row !== "others",
-          ),
-        );
+      if (shown) show(inHands[0]);
       return true;
     }
     const card = refusedAt(selectRoundView(store.getState(), OPEN_ROUND), {
@@ -55,6 +53,8 @@ export function useRefusedCards() {
   return {
     record,
     refused,
+    /** Those that the round's result hangs on. */
+    missing: inHands.filter(({ afterRound }) => !afterRound),
     shown: shown?.roundId === roundId ? shown : undefined,
     /** The cards go on waiting, for a shuffle after this round. */
     hide: () => show(undefined),

@@ -1,4 +1,3 @@
-import { endingByCards } from "@blackjack/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui/IconButton";
@@ -8,8 +7,6 @@ import { recordCard } from "@/state/table/cardThunks";
 import { Screen } from "../../common/Screen";
 import { Board } from "../Board";
 import { DockButton } from "../DockButton";
-import { PanelButton } from "../panel/PanelButton";
-import { RoundResult } from "../panel/RoundResult";
 import { useAttempt, useRound, useRoundId } from "../roundContext";
 import {
   type OpenSheet,
@@ -17,39 +14,9 @@ import {
   TableSheet,
 } from "../sheets/TableSheet";
 import { UndoButton } from "../UndoButton";
-import { useEndingWords } from "../useEndingWords";
-import { useSave } from "../useSave";
 import { Balance } from "../Wager";
+import { Amounts } from "./Amounts";
 import { ShoeButtons } from "./ShoeButtons";
-
-/** What was saved, beside what the cards now give where that is another amount. */
-function Amounts({
-  open,
-  onResult,
-}: {
-  open: (sheet: OpenSheet) => void;
-  onResult: () => void;
-}) {
-  const { t } = useTranslation();
-  const wordsFor = useEndingWords();
-  const save = useSave(open);
-  const { deal, round, rules } = useRound((view) => view);
-  const ending = endingByCards(deal, round.payout, rules);
-  return (
-    <>
-      <RoundResult beside={ending ? ["wide"] : []} onPress={onResult} />
-      {ending && (
-        <PanelButton
-          testID="take-cards-amount"
-          share="wide"
-          label={wordsFor(ending).headline}
-          note={t("editor.takeAmount")}
-          onPress={() => save({ ending })}
-        />
-      )}
-    </>
-  );
-}
 
 /** A finished round in the same three rows. */
 export function RoundEditor({
@@ -70,7 +37,6 @@ export function RoundEditor({
     unresolved: round.result === "unresolved",
     shoe: shoe.index,
   }));
-  const openResult = () => open({ kind: "result", roundId });
 
   return (
     <Screen
@@ -96,7 +62,7 @@ export function RoundEditor({
         onKey={(row, rank) => attempt(recordCard(roundId, row, rank))}
         onCard={(card) => open({ kind: "card", card })}
         onFelt={<Balance />}
-        panels={<Amounts open={open} onResult={openResult} />}
+        panels={<Amounts open={open} />}
         dock={
           <>
             <UndoButton open={open} />
@@ -105,7 +71,7 @@ export function RoundEditor({
               look="main"
               share={5.6}
               label={t(unresolved ? "history.resolve" : "finish.changeResult")}
-              onPress={openResult}
+              onPress={() => open({ kind: "result", roundId })}
             />
             <ShoeButtons />
           </>

@@ -1,12 +1,11 @@
 import { cardsOfHand, FULL_CREDITS, ranksOf } from "@blackjack/rules";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
-import { FormError, Note } from "@/components/ui/Note";
+import { FormError } from "@/components/ui/Note";
 import { Sheet } from "@/components/ui/sheet/Sheet";
 import { Tile } from "@/components/ui/Tile";
 import { Txt } from "@/components/ui/Txt";
 import { useFormats } from "@/i18n/LanguageProvider";
-import { leftToRight } from "@/lib/textDirection";
 import { selectEntitlement } from "@/state/entitlement/selectors";
 import { useVip } from "@/state/entitlement/useVip";
 import { useAppSelector } from "@/state/hooks";
@@ -16,12 +15,14 @@ import {
   removeShuffle,
   shuffleAfterRound,
   startShoeAt,
+  startShoeWithDeal,
 } from "@/state/table/shoeThunks";
 import { RewardedAdButton } from "../../ads/RewardedAdButton";
 import { CardFaces } from "../../common/CardFaces";
 import { useFailure } from "../../common/useFailure";
 import { RoundContext, useAttempt, useRound } from "../roundContext";
 import { useEndingWords } from "../useEndingWords";
+import { WaitingCards } from "./WaitingCards";
 
 const LATEST_ROUNDS = 12;
 
@@ -87,8 +88,6 @@ export function NewShoeSheet({
     onClose();
   }
 
-  const startAt = (roundId: string) => choose(startShoeAt(roundId));
-
   return (
     <Sheet
       title={t("shoe.newTitle")}
@@ -106,7 +105,7 @@ export function NewShoeSheet({
             <Button
               testID="shoe-from-now"
               label={t("shoe.fromNewShoe")}
-              onPress={() => startAt(round.id)}
+              onPress={() => choose(startShoeWithDeal())}
             />
             <Button
               testID="confirm"
@@ -122,18 +121,14 @@ export function NewShoeSheet({
               testID="confirm"
               look="main"
               label={t(mending ? "shoe.fromNewShoe" : "table.newShoe")}
-              onPress={() => startAt(round.id)}
+              onPress={() => choose(startShoeWithDeal())}
             />
           </>
         )
       }
     >
       {mending ? (
-        <Note
-          text={t("shoe.waiting", {
-            cards: leftToRight(refused.map(({ rank }) => rank).join(", ")),
-          })}
-        />
+        <WaitingCards cards={refused} />
       ) : (
         <Txt>{t(dealt ? "shoe.newWithCards" : "shoe.newBody")}</Txt>
       )}
@@ -144,7 +139,7 @@ export function NewShoeSheet({
       )}
       {earlier.map(({ id }) => (
         <RoundContext key={id} value={id}>
-          <EarlierRound onPress={() => startAt(id)} />
+          <EarlierRound onPress={() => choose(startShoeAt(id))} />
         </RoundContext>
       ))}
       {shoeBefore && !mending && (

@@ -44,10 +44,13 @@ export function TableSheet({
   sheet,
   open,
   links,
+  missing = [],
 }: {
   sheet: OpenSheet;
   open: (sheet: OpenSheet | null) => void;
   links: TableLinks;
+  /** Refused cards of mine or the dealer's that the round lacks. */
+  missing?: readonly RefusedCard[];
 }) {
   const store = useAppStore();
   const { spot, rules } = useRound((view) => view);
@@ -82,6 +85,7 @@ export function TableSheet({
         <RoundContext key={sheet.roundId} value={sheet.roundId}>
           <ResultSheet
             secondDeal={sheet.secondDeal}
+            missing={missing}
             onSaved={() => afterSaving(sheet)}
             onPaywall={links.paywall}
             onClose={close}

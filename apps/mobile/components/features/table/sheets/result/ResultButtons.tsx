@@ -20,9 +20,11 @@ import type { ResultForm } from "./useResultForm";
 /** The spec's six results in fixed places, each with the amount that it would save. */
 export function ResultButtons({
   form,
+  suggests,
   onChoose,
 }: {
   form: ResultForm;
+  suggests: boolean;
   onChoose: (ending: Ending) => void;
 }) {
   const { t } = useTranslation();
@@ -42,7 +44,7 @@ export function ResultButtons({
     <View style={styles.results}>
       {RESULTS.map((result) => {
         const ending = endingAs(deal, result, rules);
-        const marked = result === (savedResult ?? netted);
+        const marked = suggests && result === (savedResult ?? netted);
         const word = t(`result.${resultNameOf(result, rows)}`);
         const payout = isValid ? (ending?.payout ?? null) : null;
         const amount = payout === null ? "" : formats.change(payout);

@@ -14,9 +14,11 @@ import { Txt } from "@/components/ui/Txt";
 import { selectEntitlement } from "@/state/entitlement/selectors";
 import { useVip } from "@/state/entitlement/useVip";
 import { useAppDispatch, useAppSelector } from "@/state/hooks";
+import type { RefusedCard } from "@/state/table/refusedCards";
 import { asClaim, type Saving, saveResult } from "@/state/table/resultThunks";
 import { useResultWords } from "../../../common/useResultWords";
 import { BlockedWinSheet } from "../BlockedWinSheet";
+import { WaitingCards } from "../WaitingCards";
 import { HandLine } from "./HandLine";
 import { HandSummary } from "./parts";
 import { ResultButtons } from "./ResultButtons";
@@ -25,11 +27,13 @@ import { useResultForm } from "./useResultForm";
 
 export function ResultSheet({
   secondDeal,
+  missing,
   onSaved,
   onPaywall,
   onClose,
 }: {
   secondDeal?: Card;
+  missing: readonly RefusedCard[];
   onSaved: () => void;
   onPaywall: () => void;
   onClose: () => void;
@@ -57,7 +61,7 @@ export function ResultSheet({
   const doubt =
     settlement.insurance === null
       ? "finish.insuranceOpen"
-      : !form.savedResult && asked;
+      : (form.savedResult ?? "unresolved") === "unresolved" && asked;
 
   function save(saving: Saving) {
     if (dispatch(saveResult(round.id, saving))) setBlocked(saving);
@@ -89,6 +93,7 @@ export function ResultSheet({
           )}
           <ResultButtons
             form={form}
+            suggests={missing.length === 0}
             onChoose={(ending) => save({ ending, secondDeal })}
           />
           {!vip && !isWin(round.result) && (
@@ -99,6 +104,7 @@ export function ResultSheet({
         </>
       }
     >
+      {missing.length > 0 && <WaitingCards cards={missing} />}
       {round.claimed && (
         <Txt testID="claimed" variant="small" ink="gold">
           {words.claim(round.claimed)}
