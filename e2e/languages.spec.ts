@@ -97,6 +97,26 @@ for (const code of CODES)
       expect(found).toEqual([]);
     });
 
+    test("large amounts beside Insure move no key", async ({
+      page,
+      player,
+    }) => {
+      await player.sitDown({ balance: "125000", stake: "1250.50" });
+      await player.finish("unresolved");
+      const places = await player.at(/^key-/).evaluateAll(placesOf);
+      for (const taps of [
+        "dA",
+        "table-insured",
+        "stake-chip boxes-3 form-submit",
+      ]) {
+        await player.enter(taps);
+        expect(await page.evaluate(misfits), taps).toEqual([]);
+        expect(await player.at(/^key-/).evaluateAll(placesOf), taps).toEqual(
+          places,
+        );
+      }
+    });
+
     test("the round editor fits 360 × 616", async ({ page, player }) => {
       await player.sitDown();
       await player.finish("push", "push");
@@ -111,5 +131,10 @@ for (const code of CODES)
       await player.tap("shoe-started-earlier");
       await expect(player.at("remove-shuffle")).toBeVisible();
       expect(await page.evaluate(misfits)).toEqual([]);
+      for (const taps of ["m10 m6 m2 d10 d9", "d5"]) {
+        await player.enter(taps);
+        expect(await page.evaluate(misfits), taps).toEqual([]);
+      }
+      await expect(player.at("part-deals")).toBeVisible();
     });
   });

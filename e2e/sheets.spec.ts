@@ -176,6 +176,20 @@ for (const [name, opener, field] of [
     await expect(sheet(page)).toBeHidden();
   });
 
+test("a sheet says when more lies below, until it is scrolled there", async ({
+  page,
+  player,
+}) => {
+  await page.setViewportSize({ width: 360, height: 616 });
+  await player.enter(
+    "dA m8 m8 split m8 split m10 next-hand m9 next-hand m10 finish-round",
+  );
+  await expect(page.getByTestId("more-below")).toBeVisible();
+  await player.at("field-stake").hover();
+  await page.mouse.wheel(0, 600);
+  await expect(page.getByTestId("more-below")).toHaveCount(0);
+});
+
 test("the keyboard stays in a sheet, and Escape returns it to the opener", async ({
   page,
   player,

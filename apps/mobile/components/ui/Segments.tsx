@@ -6,6 +6,9 @@ import { Touch } from "./tap/Touch";
 
 export type Segment<T> = { value: T; label: string; testID?: string };
 
+/** More than these may not fit, and wrap whole rather than break their words. */
+const MOST_ON_A_LINE = 3;
+
 /** One choice out of a few. */
 export function Segments<T>({
   label,
@@ -20,7 +23,11 @@ export function Segments<T>({
 }) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, options.length > MOST_ON_A_LINE && styles.wrapping]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -54,6 +61,7 @@ const useStyles = themed((skin) => ({
     borderRadius: RADIUS.field,
     backgroundColor: skin.key,
   },
+  wrapping: { flexWrap: "wrap" },
   option: {
     flexGrow: 1,
     flexShrink: 1,

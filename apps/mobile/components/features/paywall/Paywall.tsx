@@ -80,13 +80,16 @@ export function Paywall() {
             </Line>
           ))}
         </View>
+        <Txt variant="small" ink="muted">
+          {t("ad.note")}
+        </Txt>
         <View style={layout.stack}>
           {offers.data?.map((offer) => (
             <PlanRow key={offer.id} offer={offer} {...controlFor(offer.id)} />
           )) ?? <QueryStatus query={offers} />}
         </View>
         <Txt variant="small" ink="muted">
-          {`${t("ad.note")} ${t("paywall.free")}`}
+          {t("paywall.free")}
         </Txt>
       </Scroller>
     </Screen>

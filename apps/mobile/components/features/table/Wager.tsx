@@ -12,25 +12,36 @@ import { OPEN_ROUND, type RoundView } from "@/state/table/roundView";
 import { markInsurance } from "@/state/table/stakeThunks";
 import { RADIUS, TARGET } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
-import { sizeToFit } from "./fitText";
+import { sizeToFit, widthInEms } from "./fitText";
+import { useMetrics } from "./metrics";
 import { useRound } from "./roundContext";
 import { SizedTxt } from "./SizedTxt";
 
 const BALANCE_WIDTH = 76;
 const CHIP_FACE = 30;
+const SMALLEST_FIGURE = 13;
+/** What a chip shows of the one beneath it. */
+const CHIP_EDGE = 9;
+const INSURE_WIDTH = 86;
+/** The dealer's total and two cards, with the line's gaps and the chip's rim. */
+const LINE_TAKEN = 156;
 
 /** The bets that a change on the Table would replace. */
 export const betsInForce = ({ deal, rules, session }: RoundView) =>
   areBetsClosed(deal, rules) ? nextBets(session) : deal.bets;
 
-/** Shows with an ace up. Once the round is decided, it is beside Save. */
+/** Once the round is decided, insurance is beside Save. */
+const offersInsurance = ({ deal, standing }: RoundView) =>
+  canInsure(deal) && standing.state === "playing";
+
 function InsureButton() {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { offered, insured } = useRound(({ deal, standing }) => ({
-    offered: canInsure(deal) && standing.state === "playing",
-    insured: deal.insurance !== "none",
+  const { textScale } = useMetrics();
+  const { offered, insured } = useRound((view) => ({
+    offered: offersInsurance(view),
+    insured: view.deal.insurance !== "none",
   }));
   return (
     offered && (
@@ -39,7 +50,11 @@ function InsureButton() {
         role="switch"
         aria-checked={insured}
         onTap={() => dispatch(markInsurance(OPEN_ROUND))}
-        style={[styles.insure, insured && styles.insured]}
+        style={[
+          styles.insure,
+          { maxWidth: INSURE_WIDTH * textScale },
+          insured && styles.insured,
+        ]}
       >
         <Txt variant="fineStrong" ink={insured ? "gold" : "neutral"} centered>
           {t(insured ? "table.insured" : "table.insure")}
@@ -49,12 +64,25 @@ function InsureButton() {
   );
 }
 
-export function Balance() {
+/** The width that Insure and the chips leave for the balance. */
+function useRoomBesideInsure() {
+  const formats = useFormats();
+  const { width, crowded, textScale } = useMetrics();
+  const bets = useRound((view) => offersInsurance(view) && betsInForce(view));
+  if (!bets || crowded) return Infinity;
+  const stake = widthInEms(formats.money(bets[0] ?? 0), true) * SMALLEST_FIGURE;
+  const chips = Math.max(CHIP_FACE, stake) + CHIP_EDGE * (bets.length - 1);
+  return (width - LINE_TAKEN) / textScale - INSURE_WIDTH - chips;
+}
+
+/** Rather than wrap and move the keys, it shrinks to its room, and then gives way. */
+export function Balance({ room = Infinity }: { room?: number }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useStyles();
   const session = useRound((view) => view.session);
   const balance = formats.money(balanceOf(session));
+  if (widthInEms(balance, true) * SMALLEST_FIGURE > room) return null;
   return (
     <View accessible style={styles.balance}>
       {session.unresolvedCount === 0 && <Label>{t("common.balance")}</Label>}
@@ -62,7 +90,12 @@ export function Balance() {
         testID="table-balance"
         numberOfLines={2}
         style={styles.figure}
-        size={sizeToFit(balance, BALANCE_WIDTH, 13, 21)}
+        size={sizeToFit(
+          balance,
+          Math.min(room, BALANCE_WIDTH),
+          SMALLEST_FIGURE,
+          21,
+        )}
         figure
       >
         {balance}
@@ -100,10 +133,10 @@ function StakeChip({ onPress }: { onPress: () => void }) {
           <View style={styles.rim}>
             {box === bets.length - 1 && (
               <SizedTxt
-                size={sizeToFit(stake, CHIP_FACE, 13, 18)}
+                size={sizeToFit(stake, CHIP_FACE, SMALLEST_FIGURE, 18)}
                 figure
                 centered
-                style={styles.onChip}
+                style={[styles.onChip, stake.length > 4 && styles.long]}
               >
                 {stake}
               </SizedTxt>
@@ -120,7 +153,7 @@ export function Wager({ onStake }: { onStake: () => void }) {
   return (
     <>
       <InsureButton />
-      <Balance />
+      <Balance room={useRoomBesideInsure()} />
       <StakeChip onPress={onStake} />
     </>
   );
@@ -152,7 +185,7 @@ const useStyles = themed((skin) => ({
     borderColor: skin.rows.dealer.ground,
     backgroundColor: skin.chip,
   },
-  stacked: { marginStart: 9 - TARGET },
+  stacked: { marginStart: CHIP_EDGE - TARGET },
   rim: {
     flexGrow: 1,
     paddingHorizontal: 2,
@@ -163,4 +196,5 @@ const useStyles = themed((skin) => ({
     borderColor: skin.onChip,
   },
   onChip: { color: skin.onChip },
+  long: { paddingHorizontal: 3 },
 }));

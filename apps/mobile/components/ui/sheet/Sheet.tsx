@@ -1,13 +1,7 @@
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PAGE_WIDTH, RADIUS, SPACE, TARGET } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
@@ -20,6 +14,7 @@ import { strayTaps } from "../tap/strayTaps";
 import { Touch } from "../tap/Touch";
 import { Dialog } from "./Dialog";
 import { Drawer } from "./Drawer";
+import { SheetBody } from "./SheetBody";
 import { useSpareHistoryEntry } from "./systemBack";
 
 /**
@@ -91,15 +86,10 @@ export function Sheet({
               onPress={onClose}
             />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-            style={styles.scroller}
-            contentContainerStyle={styles.body}
-          >
+          <SheetBody>
             {children}
             {!pinned && footer}
-          </ScrollView>
+          </SheetBody>
           {pinned && footer && (
             <View style={[layout.stack, styles.footer]}>{footer}</View>
           )}
@@ -141,7 +131,5 @@ const useStyles = themed((skin) => ({
     backgroundColor: skin.outline,
   },
   close: { position: "absolute", top: SPACE.s, end: SPACE.xs },
-  scroller: { flexGrow: 0 },
-  body: { paddingHorizontal: SPACE.m, gap: SPACE.s },
   footer: { paddingHorizontal: SPACE.m, paddingTop: 12 },
 }));

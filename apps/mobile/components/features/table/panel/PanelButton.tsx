@@ -38,7 +38,7 @@ export function PanelButton({
   };
   const size = sizeToFit(
     longestWord(label),
-    (width - 12) / metrics.textScale,
+    (width - 22) / metrics.textScale,
     12,
     main ? 20 : 17,
   );

@@ -10,7 +10,7 @@ import { RADIUS } from "@/theme/tokens";
 import { themed } from "@/theme/useSkin";
 import { useMetrics } from "../metrics";
 import { useRound, useRoundId } from "../roundContext";
-import { bestTotalText } from "../totalText";
+import { bestTotalText, DOUBLED } from "../totalText";
 import {
   arrangeHands,
   FRAME,
@@ -46,9 +46,10 @@ function Hand({
       ({ row, handIndex }) => row === "me" && handIndex === index,
     ),
   );
-  const { selected, doubled, newest } = useRound((view) => ({
+  const { selected, doubled, surrendered, newest } = useRound((view) => ({
     selected: view.selected === index,
     doubled: spotOf(view.deal, index).doubled,
+    surrendered: view.deal.hands[index]?.outcome === "surrender",
     newest:
       view.cards.at(-1)?.row === "me" && view.cards.at(-1)?.handIndex === index,
   }));
@@ -61,6 +62,7 @@ function Hand({
       t("row.hand", { number: index + 1 }),
       total,
       doubled && t("table.doubled"),
+      surrendered && t("result.surrender"),
     ]
       .filter(Boolean)
       .join(", "),
@@ -78,9 +80,14 @@ function Hand({
       >
         {ranks.length === 1 && cardWidth > 0 ? "" : total}{" "}
       </Txt>
-      {doubled && (
-        <Txt variant="fineStrong" ink="gold" figure centered>
-          ×2
+      {(doubled || surrendered) && (
+        <Txt
+          variant="fineStrong"
+          ink={doubled ? "gold" : "red"}
+          figure
+          centered
+        >
+          {doubled ? DOUBLED : "½"}
         </Txt>
       )}
     </>
