@@ -12,7 +12,12 @@ const test = base.extend({
   // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
   phone: async ({}, use) => {
     const site = await serve();
-    const phone = await openApp(site, { vip: true, stored: 5500, open: 2000 });
+    const phone = await openApp(site, {
+      vip: true,
+      stored: 5500,
+      open: 2000,
+      daysApart: 0,
+    });
     await use(phone);
     await phone.close();
     site.close();

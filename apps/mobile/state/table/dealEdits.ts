@@ -1,17 +1,16 @@
-import type { Deal } from "@blackjack/rules";
+import { cardsIn, type Deal } from "@blackjack/rules";
 import type { Edit } from "@/storage/schema";
 import type { Attempt } from "../records/commit";
 import { changedFields, put, set } from "../records/edits";
 import { applyUndoable, type Step } from "../undo/steps";
 import { type RoundView, revisionIn, selectRoundView } from "./roundView";
 
-/** A card of mine that is added to a finished round comes after the dealer's, yet starts no deal. */
+/** A card of mine that is added or moved to a finished round may come after the dealer's, yet starts no deal. */
 function addsLateCard(view: RoundView, after: Deal) {
   const holdsTwoDeals = (deal: Deal) =>
     revisionIn({ ...view, deal })?.state === "secondDeal";
   return (
-    after.cards.length > view.cards.length &&
-    after.cards.at(-1)?.row === "me" &&
+    cardsIn(after, "me").length > cardsIn(view.deal, "me").length &&
     holdsTwoDeals(after) &&
     !holdsTwoDeals(view.deal)
   );

@@ -3,11 +3,14 @@ import {
   type Card,
   insertCard,
   type LateCard,
+  latestDealStart,
 } from "@blackjack/rules";
 import type { Thunk } from "../makeStore";
+import type { Attempt } from "../records/commit";
 import { lacks } from "./cardThunks";
 import { changeDeal } from "./dealEdits";
 import { OPEN_ROUND, type RoundView, selectRoundView } from "./roundView";
+import { markShuffle, startShoeAt } from "./shoeThunks";
 
 /** A card that the shoe had no room for, with the place that it would have taken. */
 export type RefusedCard = Omit<LateCard, "id"> & {
@@ -20,11 +23,11 @@ export function refusedAt(
   { row, rank }: Pick<Card, "row" | "rank">,
 ): RefusedCard {
   const afterRound = areBetsClosed(view.deal, view.rules);
-  const handIndex = row === "me" && !afterRound ? view.selected : 0;
   return {
     row,
     rank,
-    handIndex,
+    box: afterRound ? null : (view.deal.hands[view.selected]?.box ?? null),
+    chosen: [],
     seq: view.nextSeq,
     pick: afterRound ? null : view.deal.pick,
     roundId: view.round.id,
@@ -51,18 +54,29 @@ export const recordRefused =
     for (const card of [...cards].reverse()) {
       const roundId = roundFor(card, selectRoundView(getState(), OPEN_ROUND));
       if (!roundId) continue;
-      const { row, rank, handIndex, seq, pick } = card;
+      const { row, rank, box, seq, pick, chosen } = card;
       if (lacks(selectRoundView(getState(), roundId), rank)) left.unshift(card);
       else
         dispatch(
           changeDeal(roundId, { type: "add", card }, ({ deal, rules }) =>
             insertCard(
               deal,
-              { id: newId(), row, rank, handIndex, seq, pick },
+              { id: newId(), row, rank, box, seq, pick, chosen },
               rules,
             ),
           ),
         );
     }
     return left;
+  };
+
+/** A shuffle comes before the deal of the first card that the old shoe had no room for. */
+export const shuffleBefore =
+  ({ afterRound, seq }: RefusedCard): Attempt =>
+  (dispatch, getState) => {
+    if (!afterRound) return dispatch(startShoeAt(OPEN_ROUND));
+    const { deal, rules } = selectRoundView(getState(), OPEN_ROUND);
+    const cards = deal.cards.filter((card) => card.seq <= seq);
+    const first = latestDealStart({ ...deal, cards }, rules);
+    return dispatch(markShuffle((first?.seq ?? seq) - 1));
   };

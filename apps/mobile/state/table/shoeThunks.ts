@@ -61,15 +61,20 @@ export const startShoeAt =
     return dispatch(applyUndoable(view, { type: "newShoe", edits }));
   };
 
+/** The open round's shoe ends after the card with this `seq`, once that card's deal is saved. Zero keeps the shoe. */
+export const markShuffle =
+  (after: number): Attempt =>
+  (dispatch, getState) => {
+    const view = selectRoundView(getState(), OPEN_ROUND);
+    const edits = changedFields("rounds", view.round, { shuffleAfter: after });
+    return dispatch(applyUndoable(view, { type: "newShoe", edits }));
+  };
+
 /** The cards on the table are the new shoe's. Under "New deal?", the shuffle waits between the two deals until they are parted. */
 export const startShoeWithDeal = (): Attempt => (dispatch, getState) => {
-  const view = selectRoundView(getState(), OPEN_ROUND);
-  const first = latestDealStart(view.deal, view.rules);
-  if (!first) return dispatch(startShoeAt(OPEN_ROUND));
-  const edits = changedFields("rounds", view.round, {
-    shuffleAfter: first.seq - 1,
-  });
-  return dispatch(applyUndoable(view, { type: "newShoe", edits }));
+  const { deal, rules } = selectRoundView(getState(), OPEN_ROUND);
+  const first = latestDealStart(deal, rules);
+  return dispatch(first ? markShuffle(first.seq - 1) : startShoeAt(OPEN_ROUND));
 };
 
 /** Mends a New shoe that was tapped late: this round, and the later ones of its shoe, join the next. */
@@ -113,11 +118,8 @@ export const removeShuffle =
 export const shuffleAfterRound =
   (shuffles: boolean): Attempt =>
   (dispatch, getState) => {
-    const view = selectRoundView(getState(), OPEN_ROUND);
-    const edits = changedFields("rounds", view.round, {
-      shuffleAfter: shuffles ? view.nextSeq - 1 : 0,
-    });
-    return dispatch(applyUndoable(view, { type: "newShoe", edits }));
+    const { nextSeq } = selectRoundView(getState(), OPEN_ROUND);
+    return dispatch(markShuffle(shuffles ? nextSeq - 1 : 0));
   };
 
 export const changeDecks =

@@ -120,6 +120,33 @@ test("the editor offers to part a round that was saved with two deals", async ()
   expect(shown("table-balance")).toHaveTextContent("490");
 });
 
+test("No to New deal? asks again about a shuffle that was put between the deals", async () => {
+  await playRound("loss");
+  await deal({ me: [10, 2], dealer: [10, 8] });
+  await tap("key-me-7", "new-shoe", "shoe-from-now", "ask-no", "shoe-from-now");
+  expect(shown("cards-seen")).toHaveTextContent("5 / 312 seen");
+});
+
+test("the editor takes a card that is moved to my hand as the round's own", async () => {
+  await deal({ me: [10, 2], dealer: [10, 9], others: [9] });
+  await tap("save-round", "round-result");
+  await tapCard("others", 0);
+  await tap("move-me");
+  expect(shown("take-cards-amount")).toHaveTextContent(/Win \+10/);
+});
+
+test("the editor asks about a double before it offers an amount", async () => {
+  await deal({ me: [5, 6], dealer: [6, 10, 2] });
+  await tap(
+    "save-round",
+    "round-result",
+    "key-me-10",
+    "settle-question",
+    "ask-yes",
+  );
+  expect(shown("take-cards-amount")).toHaveTextContent(/Win \+20/);
+});
+
 describe("a refused card", () => {
   beforeEach(async () => {
     await deal({ others: Array(24).fill("A") });
@@ -157,6 +184,51 @@ describe("a refused card", () => {
     expect(textsOf("card-me")).toEqual(["8", "5"]);
     await tap("hand-1");
     expect(textsOf("card-me")).toEqual(["8", "A"]);
+  });
+
+  const enter = (taps) =>
+    tap(
+      ...taps
+        .split(" ")
+        .map((id) =>
+          id.replace(
+            /^([dmo])([\dA]+)$/,
+            (_, row, rank) =>
+              `key-${{ d: "dealer", m: "me", o: "others" }[row]}-${rank}`,
+          ),
+        ),
+    );
+
+  // biome-ignore format: a table
+  test.each([
+    ["m10 d6 m8 dA m5 d10 m6", ["10", "5 6", ""], 7],
+    ["m9 d10 m9 mA d8 m5 d6 m6", ["6", "5 6", ""], 8],
+    ["m10 oA d10 m9 d8 m5 d6 m6", ["6", "5 6", ""], 8],
+    ["m10 d10 m9 d8 mA d6 m6", ["6", "A 6", ""], 3],
+    ["m10 d10 m9 d8 d6 m6 mA", ["6", "6 A", ""], 3],
+    ["m10 d10 m9 d8 new-shoe confirm mA d6 m6", ["6", "A 6", ""], 3],
+  ])("goes into its own deal after a forgotten Save: %s", async (taps, cards, seen) => {
+    await enter(`${taps} new-shoe confirm ask-yes`);
+    expect(shown("table-balance")).toHaveTextContent("500");
+    expect(rows()).toEqual(cards);
+    expect(shown("cards-seen")).toHaveTextContent(`${seen} / 312 seen`);
+  });
+
+  test.each([
+    ["m10 mA d10 m2 m9 hand-1 m8", ["10 2 8", "A 9"]],
+    ["mA m10 d6 m9 m2 hand-2 m5", ["A 9", "10 2 5"]],
+    ["m10 mA d6 m2 m3 hand-2 m4 hand-1 m5", ["10 2 5", "A 3 4"]],
+    ["m10 mA d6 m2 m3 hand-1 m5 hand-2 m4", ["10 2 5", "A 3 4"]],
+    ["mA mA d6 m2 m3 hand-2 m4 hand-1 m5", ["A 2 5", "A 3 4"]],
+    ["m8 m10 m8 mA d6 hand-1 split m3", ["8 3", "8", "10 A"]],
+  ])("leaves two boxes as a clean deal would: %s", async (taps, hands) => {
+    await enter(
+      `stake-chip boxes-2 form-submit ${taps} missed-shuffle confirm`,
+    );
+    for (const [index, cards] of hands.entries()) {
+      await tap(`hand-${index + 1}`);
+      expect(textsOf("card-me").join(" ")).toBe(cards);
+    }
   });
 
   test("of mine keeps Finish round from suggesting a result", async () => {

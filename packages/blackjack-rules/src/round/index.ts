@@ -19,11 +19,10 @@ export {
   ranksOf,
   spotOf,
 } from "./hands";
+export { afterMyCard, insertCard, type LateCard } from "./lateCards";
 export {
   canSplitLate,
   changeRank,
-  insertCard,
-  type LateCard,
   moveCard,
   removeCard,
   splitLate,

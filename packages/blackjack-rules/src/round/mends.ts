@@ -2,9 +2,8 @@ import type { Rank } from "../ranks";
 import type { KnownRules } from "../strategy/tableRules";
 import { totalOf } from "../totals";
 import { placeBets } from "./boxes";
-import { cardsOfHand, handAt, ranksOf, withHand, withRoomAt } from "./hands";
+import { cardsOfHand, handAt, ranksOf, withHand } from "./hands";
 import { dealerHasBlackjack } from "./outcomes";
-import { replay } from "./play";
 import { secondDealStart } from "./progress";
 import type { CardPlace } from "./rows";
 import { withPickMovedOn } from "./selection";
@@ -36,29 +35,6 @@ function withoutStaleAnswers(deal: Deal, rules: KnownRules): Deal {
 
 const mended = (deal: Deal, mine: boolean, rules: KnownRules) =>
   withoutStaleAnswers(mine ? withPickMovedOn(deal, rules) : deal, rules);
-
-/** A card that couldn't be recorded when it was tapped, with the player's choice of hand at the time. */
-export type LateCard = Card & Pick<Deal, "pick">;
-
-/**
- * Puts a card back where it was first tapped. One of mine takes its turn, and my later cards
- * are dealt again after it, unless the player has chosen a hand for them since.
- */
-export function insertCard(
-  deal: Deal,
-  { pick, ...card }: LateCard,
-  rules: KnownRules,
-): Deal {
-  const spread = withRoomAt(deal, card.seq, 1);
-  const earlier = spread.cards.filter(({ seq }) => seq < card.seq);
-  const later = spread.cards.slice(earlier.length);
-  const unchosen =
-    pick?.hand === deal.pick?.hand && pick?.after === deal.pick?.after;
-  if (card.row === "me" && unchosen)
-    return replay({ ...spread, cards: earlier }, [card, ...later], [], rules);
-  const handIndex = Math.min(card.handIndex, deal.hands.length - 1);
-  return { ...spread, cards: [...earlier, { ...card, handIndex }, ...later] };
-}
 
 export function changeRank(
   deal: Deal,

@@ -68,9 +68,13 @@ export function Table({
   heightTaken?: number;
 }) {
   const [sheet, open] = useState<OpenSheet | null>(null);
-  const { record, refused, missing, shown, hide, discard } = useRefusedCards();
+  const { record, placing, inHands, shown, hide, discard } = useRefusedCards();
   const openNewShoe = () =>
-    open({ kind: "newShoe", refused: shown ? refused : [], onPlaced: hide });
+    open({
+      kind: "newShoe",
+      refused: placing,
+      onPlaced: hide,
+    });
   useScreenAwake();
 
   return (
@@ -81,7 +85,7 @@ export function Table({
             sheet={sheet}
             open={open}
             links={links}
-            missing={missing}
+            missing={inHands.filter(({ afterRound }) => !afterRound)}
           />
         )
       }
@@ -107,7 +111,12 @@ export function Table({
               onChart={() => open({ kind: "chart" })}
             />
           ) : (
-            <Panels links={links} open={open} sample={sample} />
+            <Panels
+              links={links}
+              open={open}
+              sample={sample}
+              onNewShoe={openNewShoe}
+            />
           )
         }
         dock={<Buttons open={open} onNewShoe={openNewShoe} />}

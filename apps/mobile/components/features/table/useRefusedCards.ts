@@ -1,3 +1,4 @@
+import { afterMyCard } from "@blackjack/rules";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useAppStore } from "@/state/hooks";
 import { recordCard } from "@/state/table/cardThunks";
@@ -16,15 +17,18 @@ import type { OnKey } from "./rows/Keypad";
  */
 export function useRefusedCards() {
   const store = useAppStore();
-  const { roundId, shoeId } = useRound(({ round }) => ({
+  const { roundId, shoeId, twoDeals } = useRound(({ round, standing }) => ({
     roundId: round.id,
     shoeId: round.shoeId,
+    twoDeals: standing.state === "secondDeal",
   }));
   const [refused, setRefused] = useState<readonly RefusedCard[]>([]);
   const [shown, show] = useState<RefusedCard>();
-  const inHands = refused.filter(
-    (card) => card.roundId === roundId && card.row !== "others",
-  );
+  const inRound = refused.filter((card) => card.roundId === roundId);
+  const inHands = inRound.filter(({ row }) => row !== "others");
+  const current = shown?.roundId === roundId ? shown : undefined;
+  // Another player's card may be a slip, unless only it can tell which of two deals followed the shuffle.
+  const decisive = current || (twoDeals ? inRound : inHands).length > 0;
 
   const retry = useEffectEvent(() => {
     if (refused.length === 0) return;
@@ -38,6 +42,10 @@ export function useRefusedCards() {
 
   const record: OnKey = (row, rank) => {
     if (!store.dispatch(recordCard(OPEN_ROUND, row, rank))) {
+      if (row === "me" && inHands.length > 0) {
+        const { deal } = selectRoundView(store.getState(), OPEN_ROUND);
+        setRefused((cards) => cards.map((card) => afterMyCard(card, deal)));
+      }
       if (shown) show(inHands[0]);
       return true;
     }
@@ -52,10 +60,11 @@ export function useRefusedCards() {
 
   return {
     record,
-    refused,
-    /** Those that the round's result hangs on. */
-    missing: inHands.filter(({ afterRound }) => !afterRound),
-    shown: shown?.roundId === roundId ? shown : undefined,
+    /** The cards that tell where a shuffle must go. */
+    placing: decisive ? refused : [],
+    /** This round's, of mine or the dealer's. */
+    inHands,
+    shown: current,
     /** The cards go on waiting, for a shuffle after this round. */
     hide: () => show(undefined),
     discard() {

@@ -1,22 +1,40 @@
 import type { Card } from "@blackjack/rules";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useAppDispatch } from "@/state/hooks";
+import { answerQuestion } from "@/state/table/handThunks";
 import { revisionIn } from "@/state/table/roundView";
 import { PanelButton } from "../panel/PanelButton";
+import { QuestionPanel } from "../panel/QuestionPanel";
 import { RoundResult } from "../panel/RoundResult";
 import { useRound } from "../roundContext";
 import type { OpenSheet } from "../sheets/TableSheet";
 import { useEndingWords } from "../useEndingWords";
 import { useSave } from "../useSave";
 
-/** What was saved, beside what the cards call for: another amount, or a question that the result sheet settles. */
+/** What was saved, beside what the cards call for: another amount, or a question before that. */
 export function Amounts({ open }: { open: (sheet: OpenSheet) => void }) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [answering, setAnswering] = useState(false);
   const wordsFor = useEndingWords();
   const save = useSave(open);
   const view = useRound((whole) => whole);
   const revision = revisionIn(view);
   const openResult = (secondDeal?: Card) =>
     open({ kind: "result", roundId: view.round.id, secondDeal });
+
+  if (answering && revision?.state === "asking")
+    return (
+      <QuestionPanel
+        deal={view.deal}
+        question={revision.question}
+        onAnswer={(yes) =>
+          dispatch(answerQuestion(view.round.id, revision.question, yes))
+        }
+        onChart={() => open({ kind: "chart" })}
+      />
+    );
   return (
     <>
       <RoundResult
@@ -36,7 +54,7 @@ export function Amounts({ open }: { open: (sheet: OpenSheet) => void }) {
           testID="settle-question"
           share="wide"
           label={t(`panel.ask.${revision.question.about}`)}
-          onPress={() => openResult()}
+          onPress={() => setAnswering(true)}
         />
       )}
       {revision?.state === "otherAmount" && (

@@ -22,18 +22,20 @@ import { useSaveNotes } from "./useSaveNotes";
 export function NewDealPanel({
   first,
   onSave,
+  onAskShuffle,
   onAskResult,
   onChart,
 }: {
   first: Card;
   onSave: (saving: Saving) => void;
+  onAskShuffle: () => void;
   onAskResult: () => void;
   onChart: () => void;
 }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const wordsFor = useEndingWords();
-  const { deal, rules } = useRound(({ deal, rules }) => ({ deal, rules }));
+  const { deal, rules, round } = useRound((view) => view);
   const [agreed, setAgreed] = useState(false);
   const earlier = dealBefore(deal, first);
   const standing = standingOf(earlier, rules);
@@ -46,6 +48,12 @@ export function NewDealPanel({
     else if (now.state === "decided")
       onSave({ ending: now.ending, secondDeal: first });
     else onAskResult();
+  }
+
+  /** A shuffle that was put between the two deals has no place in one. */
+  function keepAsOne() {
+    dispatch(keepAsOneDeal(OPEN_ROUND));
+    if (round.shuffleAfter === first.seq - 1) onAskShuffle();
   }
 
   if (agreed && standing.state === "asking")
@@ -76,7 +84,7 @@ export function NewDealPanel({
         share="narrow"
         label={t("panel.no")}
         note={t("panel.sameRound")}
-        onPress={() => dispatch(keepAsOneDeal(OPEN_ROUND))}
+        onPress={keepAsOne}
       />
       <PanelButton
         testID="ask-yes"

@@ -15,10 +15,12 @@ export function Panels({
   links,
   open,
   sample,
+  onNewShoe,
 }: {
   links: TableLinks;
   open: (sheet: OpenSheet) => void;
   sample: boolean;
+  onNewShoe: () => void;
 }) {
   const dispatch = useAppDispatch();
   const standing = useRound((view) => view.standing);
@@ -56,6 +58,7 @@ export function Panels({
           key={standing.first.id}
           first={standing.first}
           onSave={save}
+          onAskShuffle={onNewShoe}
           onAskResult={() =>
             open({ kind: "result", roundId, secondDeal: standing.first })
           }

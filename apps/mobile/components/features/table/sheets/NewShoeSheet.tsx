@@ -10,7 +10,7 @@ import { selectEntitlement } from "@/state/entitlement/selectors";
 import { useVip } from "@/state/entitlement/useVip";
 import { useAppSelector } from "@/state/hooks";
 import type { Attempt } from "@/state/records/commit";
-import type { RefusedCard } from "@/state/table/refusedCards";
+import { type RefusedCard, shuffleBefore } from "@/state/table/refusedCards";
 import {
   removeShuffle,
   shuffleAfterRound,
@@ -76,10 +76,19 @@ export function NewShoeSheet({
 }) {
   const { t } = useTranslation();
   const attempt = useAttempt();
-  const { cards, round, shoeRounds, shoeBefore } = useRound((view) => view);
+  const { cards, round, standing, shoeRounds, shoeBefore } = useRound(
+    (view) => view,
+  );
   const mending = refused.length > 0;
+  const firstRefused = refused.find(({ roundId }) => roundId === round.id);
+  // A refusal rules out a shuffle after its own deal.
   const dealt =
-    cards.length > 0 && refused.every(({ afterRound }) => afterRound);
+    cards.length > 0 &&
+    (!mending ||
+      (refused.every(({ afterRound }) => afterRound) &&
+        standing.state !== "secondDeal"));
+  const placing = (otherwise: Attempt) =>
+    firstRefused ? shuffleBefore(firstRefused) : otherwise;
   const earlier = shoeRounds.slice(1, -1).slice(-LATEST_ROUNDS).reverse();
 
   function choose(change: Attempt) {
@@ -111,7 +120,7 @@ export function NewShoeSheet({
               testID="confirm"
               look="main"
               label={t("shoe.afterRound")}
-              onPress={() => choose(shuffleAfterRound(true))}
+              onPress={() => choose(placing(shuffleAfterRound(true)))}
             />
           </>
         ) : (
@@ -121,7 +130,7 @@ export function NewShoeSheet({
               testID="confirm"
               look="main"
               label={t(mending ? "shoe.fromNewShoe" : "table.newShoe")}
-              onPress={() => choose(startShoeWithDeal())}
+              onPress={() => choose(placing(startShoeWithDeal()))}
             />
           </>
         )

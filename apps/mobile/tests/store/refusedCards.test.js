@@ -1,0 +1,42 @@
+import { makeSandbox } from "@/state/sandbox";
+import { recordRefused, refusedAt } from "@/state/table/refusedCards";
+import { changeWager } from "@/state/table/stakeThunks";
+import {
+  dice,
+  shuffledShoe,
+} from "../../../../packages/blackjack-rules/testing/casino";
+import { playOn, STAKE } from "./play";
+
+function sitDown(boxes) {
+  const store = makeSandbox();
+  const table = { run: store.dispatch, state: store.getState };
+  table.run(changeWager({ stake: STAKE, boxes }));
+  return Object.assign(table, playOn(table));
+}
+
+const recordOf = (table) => ({
+  cards: table
+    .view()
+    .cards.map(({ row, rank, handIndex }) => [row, rank, handIndex]),
+  selected: table.view().selected,
+});
+
+test("any cards of a deal that go in late leave the record of a clean one", () => {
+  const random = dice(5);
+  for (let count = 0; count < 500; count++) {
+    const boxes = random.oneOf([1, 2, 3]);
+    const shoe = shuffledShoe(random);
+    const [clean, mended] = [sitDown(boxes), sitDown(boxes)];
+    const eachBox = Array(boxes).fill("me");
+    const refused = [];
+    for (const row of [...eachBox, "others", "dealer", ...eachBox, "others"]) {
+      const rank = shoe.pop();
+      clean.deal(row, rank);
+      if (random.chance(0.3))
+        refused.push(refusedAt(mended.view(), { row, rank }));
+      else mended.deal(row, rank);
+    }
+    expect(mended.run(recordRefused(refused))).toEqual([]);
+    expect(recordOf(mended)).toEqual(recordOf(clean));
+  }
+});
