@@ -1,6 +1,5 @@
 import { test as base, expect } from "@playwright/test";
-
-const ROWS = { d: "dealer", m: "me", o: "others" };
+import { testIdsOf } from "../../apps/mobile/tests/shorthand";
 
 /** Drives the app by its test ids, as a finger would. */
 export function playerOn(page) {
@@ -14,16 +13,7 @@ export function playerOn(page) {
     async deal(row, ranks) {
       await tap(...ranks.split(" ").map((rank) => `key-${row}-${rank}`));
     },
-    /** Test ids, with "d6", "mA" and "o10" short for the three rows' keys. */
-    async enter(taps) {
-      const keyOf = (_, row, rank) => `key-${ROWS[row]}-${rank}`;
-      await tap(
-        ...taps
-          .trim()
-          .split(" ")
-          .map((id) => id.replace(/^([dmo])([\dAJQK]+)$/, keyOf)),
-      );
-    },
+    enter: (taps) => tap(...testIdsOf(taps)),
     async followTutorial(until) {
       await expect(at("tutorial-step")).toBeVisible();
       while (!(await at(until).count())) {

@@ -1,24 +1,16 @@
-import { cardsIn, type Deal } from "@blackjack/rules";
+import { type Deal, feignsSecondDeal } from "@blackjack/rules";
 import type { Edit } from "@/storage/schema";
 import type { Attempt } from "../records/commit";
 import { changedFields, put, set } from "../records/edits";
 import { applyUndoable, type Step } from "../undo/steps";
-import { type RoundView, revisionIn, selectRoundView } from "./roundView";
-
-/** A card of mine that is added or moved to a finished round may come after the dealer's, yet starts no deal. */
-function addsLateCard(view: RoundView, after: Deal) {
-  const holdsTwoDeals = (deal: Deal) =>
-    revisionIn({ ...view, deal })?.state === "secondDeal";
-  return (
-    cardsIn(after, "me").length > cardsIn(view.deal, "me").length &&
-    holdsTwoDeals(after) &&
-    !holdsTwoDeals(view.deal)
-  );
-}
+import { type RoundView, selectRoundView } from "./roundView";
 
 /** The edits that make the records hold the deal that the engine has returned. */
-export function dealEdits(view: RoundView, { cards, ...play }: Deal): Edit[] {
-  const { round, deal: before } = view;
+export function dealEdits(
+  { round, deal: before, rules }: RoundView,
+  after: Deal,
+): Edit[] {
+  const { cards, ...play } = after;
   const edits: Edit[] = [];
   let mineChanged = play.hands !== before.hands;
   for (const card of new Set([...before.cards, ...cards])) {
@@ -41,7 +33,7 @@ export function dealEdits(view: RoundView, { cards, ...play }: Deal): Edit[] {
     edits.push(
       set("rounds", round.id, { pick: play.pick, heldMoves: play.heldMoves }),
     );
-  if (round.result && addsLateCard(view, { ...play, cards }))
+  if (round.result && !round.oneDeal && feignsSecondDeal(before, after, rules))
     edits.push(set("rounds", round.id, { oneDeal: true }));
   return edits;
 }

@@ -1,4 +1,5 @@
 import { screen } from "expo-router/testing-library";
+import { testIdsOf } from "../shorthand";
 import {
   continueAsGuest,
   deal,
@@ -22,6 +23,7 @@ const tapCard = (row, index) =>
   tapOn(screen.getAllByTestId(`card-${row}`)[index]);
 const rows = () =>
   ["dealer", "me", "others"].map((row) => textsOf(`card-${row}`).join(" "));
+const enter = (taps) => tap(...testIdsOf(taps));
 const editLastRound = () => tap("round-result");
 
 describe("a deal entered before Finish round", () => {
@@ -185,19 +187,6 @@ describe("a refused card", () => {
     await tap("hand-1");
     expect(textsOf("card-me")).toEqual(["8", "A"]);
   });
-
-  const enter = (taps) =>
-    tap(
-      ...taps
-        .split(" ")
-        .map((id) =>
-          id.replace(
-            /^([dmo])([\dA]+)$/,
-            (_, row, rank) =>
-              `key-${{ d: "dealer", m: "me", o: "others" }[row]}-${rank}`,
-          ),
-        ),
-    );
 
   // biome-ignore format: a table
   test.each([

@@ -1,7 +1,6 @@
 import { dealBefore, endingOf, RANKS, ROWS, rowsOf } from "@blackjack/rules";
 import { set } from "@/state/records/edits";
 import { recordsEdited } from "@/state/records/slice";
-import { makeSandbox } from "@/state/sandbox";
 import {
   correctRank,
   deleteCard,
@@ -11,27 +10,24 @@ import { mendSplit } from "@/state/table/handThunks";
 import { removeRound, saveResult } from "@/state/table/resultThunks";
 import { OPEN_ROUND } from "@/state/table/roundView";
 import { removeShuffle, startShoeAt } from "@/state/table/shoeThunks";
-import { changeWager } from "@/state/table/stakeThunks";
 import {
   dice,
   playRound,
   shuffledShoe,
 } from "../../../../packages/blackjack-rules/testing/casino";
-import { playOn } from "./play";
+import { sandboxTable } from "./play";
 
 const GAMES = 2000;
 
 function sitDown(wager) {
-  const store = makeSandbox();
-  const table = { run: store.dispatch, state: store.getState };
+  const table = sandboxTable(wager);
   const [{ id }] = table.state().records.entitlements;
   table.run(
     recordsEdited([
       set("entitlements", id, { vip: true, expiresAt: Infinity }),
     ]),
   );
-  table.run(changeWager(wager));
-  return Object.assign(table, playOn(table), {
+  return Object.assign(table, {
     tap: (tap) => (tap.row ? table.deal(tap.row, tap.rank) : table.enter(tap)),
     newest: () => table.view().cards.at(-1),
     moveTo: (card, { row, hand }) =>

@@ -2,15 +2,15 @@ import { dealBefore, endingAs, spotOf } from "@blackjack/rules";
 import { draftChanged } from "@/state/draft/slice";
 import { set } from "@/state/records/edits";
 import { recordsEdited } from "@/state/records/slice";
+import { makeSandbox } from "@/state/sandbox";
 import { startSession } from "@/state/session/thunks";
 import { recordCard } from "@/state/table/cardThunks";
 import { playMove } from "@/state/table/handThunks";
 import { saveResult } from "@/state/table/resultThunks";
 import { OPEN_ROUND, selectRoundView } from "@/state/table/roundView";
-import { markInsurance } from "@/state/table/stakeThunks";
+import { changeWager, markInsurance } from "@/state/table/stakeThunks";
 import { undo } from "@/state/undo/thunks";
-
-const ROWS = { d: "dealer", m: "me", o: "others" };
+import { cardOf } from "../shorthand";
 
 export const STAKE = 10_000;
 
@@ -44,8 +44,8 @@ export const playOn = (phone) => ({
   /** Taps on the Table: "d6 m8 m8 split m3 double o10 toNextHand hand1 insure save". */
   enter(taps) {
     for (const tap of taps.split(" ").filter(Boolean)) {
-      const [, row, rank] = tap.match(/^([dmo])([\dAJQK]+)$/) ?? [];
-      if (row) phone.deal(ROWS[row], rank);
+      const card = cardOf(tap);
+      if (card) phone.deal(card.row, card.rank);
       else if (tap === "insure") phone.run(markInsurance(OPEN_ROUND));
       else if (tap === "save") {
         const { state, ending } = phone.view().standing;
@@ -77,3 +77,11 @@ export const playOn = (phone) => ({
     ),
   undo: (roundId) => phone.run(undo(phone.view(roundId).session.id)),
 });
+
+/** A table with no database, for tests that play many games. */
+export function sandboxTable(wager) {
+  const store = makeSandbox();
+  const table = { run: store.dispatch, state: store.getState };
+  table.run(changeWager(wager));
+  return Object.assign(table, playOn(table));
+}

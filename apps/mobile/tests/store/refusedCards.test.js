@@ -1,18 +1,9 @@
-import { makeSandbox } from "@/state/sandbox";
 import { recordRefused, refusedAt } from "@/state/table/refusedCards";
-import { changeWager } from "@/state/table/stakeThunks";
 import {
   dice,
   shuffledShoe,
 } from "../../../../packages/blackjack-rules/testing/casino";
-import { playOn, STAKE } from "./play";
-
-function sitDown(boxes) {
-  const store = makeSandbox();
-  const table = { run: store.dispatch, state: store.getState };
-  table.run(changeWager({ stake: STAKE, boxes }));
-  return Object.assign(table, playOn(table));
-}
+import { STAKE, sandboxTable } from "./play";
 
 const recordOf = (table) => ({
   cards: table
@@ -26,7 +17,8 @@ test("any cards of a deal that go in late leave the record of a clean one", () =
   for (let count = 0; count < 500; count++) {
     const boxes = random.oneOf([1, 2, 3]);
     const shoe = shuffledShoe(random);
-    const [clean, mended] = [sitDown(boxes), sitDown(boxes)];
+    const wager = { stake: STAKE, boxes };
+    const [clean, mended] = [sandboxTable(wager), sandboxTable(wager)];
     const eachBox = Array(boxes).fill("me");
     const refused = [];
     for (const row of [...eachBox, "others", "dealer", ...eachBox, "others"]) {

@@ -30,6 +30,7 @@ export {
 export {
   canInsure,
   insuranceOf,
+  outcomeByPlayer,
   outcomesOpenTo,
   type Terms,
   termsOf,
@@ -40,6 +41,7 @@ export {
   dealBefore,
   dealBegunEarly,
   dealFrom,
+  feignsSecondDeal,
   isShuffleAfter,
   latestDealStart,
 } from "./parting";

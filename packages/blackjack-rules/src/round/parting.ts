@@ -70,6 +70,21 @@ export function latestDealStart(
   );
 }
 
+/** Whether a card of mine that a mend adds would be taken for a second deal, only because it comes after the dealer's. */
+export function feignsSecondDeal(
+  before: Deal,
+  after: Deal,
+  rules: KnownRules,
+): boolean {
+  const holdsTwo = (deal: Deal) =>
+    !!secondDealStart({ ...deal, oneDeal: false }, rules);
+  return (
+    cardsIn(after, "me").length > cardsIn(before, "me").length &&
+    holdsTwo(after) &&
+    !holdsTwo(before)
+  );
+}
+
 /** Whether a shuffle that was marked after this `seq` ends the second deal, not the first. */
 export const isShuffleAfter = ({ cards }: Deal, markedAfter: number) =>
   cards.some(({ row, seq }) => row !== "others" && seq <= markedAfter);

@@ -70,11 +70,7 @@ export function Table({
   const [sheet, open] = useState<OpenSheet | null>(null);
   const { record, placing, inHands, shown, hide, discard } = useRefusedCards();
   const openNewShoe = () =>
-    open({
-      kind: "newShoe",
-      refused: placing,
-      onPlaced: hide,
-    });
+    open({ kind: "newShoe", refused: placing(), onPlaced: hide });
   useScreenAwake();
 
   return (

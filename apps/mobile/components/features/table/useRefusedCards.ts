@@ -17,18 +17,16 @@ import type { OnKey } from "./rows/Keypad";
  */
 export function useRefusedCards() {
   const store = useAppStore();
-  const { roundId, shoeId, twoDeals } = useRound(({ round, standing }) => ({
+  const { roundId, shoeId } = useRound(({ round }) => ({
     roundId: round.id,
     shoeId: round.shoeId,
-    twoDeals: standing.state === "secondDeal",
   }));
   const [refused, setRefused] = useState<readonly RefusedCard[]>([]);
   const [shown, show] = useState<RefusedCard>();
   const inRound = refused.filter((card) => card.roundId === roundId);
   const inHands = inRound.filter(({ row }) => row !== "others");
   const current = shown?.roundId === roundId ? shown : undefined;
-  // Another player's card may be a slip, unless only it can tell which of two deals followed the shuffle.
-  const decisive = current || (twoDeals ? inRound : inHands).length > 0;
+  const openRound = () => selectRoundView(store.getState(), OPEN_ROUND);
 
   const retry = useEffectEvent(() => {
     if (refused.length === 0) return;
@@ -43,16 +41,13 @@ export function useRefusedCards() {
   const record: OnKey = (row, rank) => {
     if (!store.dispatch(recordCard(OPEN_ROUND, row, rank))) {
       if (row === "me" && inHands.length > 0) {
-        const { deal } = selectRoundView(store.getState(), OPEN_ROUND);
+        const { deal } = openRound();
         setRefused((cards) => cards.map((card) => afterMyCard(card, deal)));
       }
       if (shown) show(inHands[0]);
       return true;
     }
-    const card = refusedAt(selectRoundView(store.getState(), OPEN_ROUND), {
-      row,
-      rank,
-    });
+    const card = refusedAt(openRound(), { row, rank });
     setRefused((cards) => [...cards, card]);
     show(card);
     return false;
@@ -61,7 +56,12 @@ export function useRefusedCards() {
   return {
     record,
     /** The cards that tell where a shuffle must go. */
-    placing: decisive ? refused : [],
+    placing() {
+      // Another player's card may be a slip, unless only it can tell which of two deals followed the shuffle.
+      const telling =
+        openRound().standing.state === "secondDeal" ? inRound : inHands;
+      return current || telling.length > 0 ? refused : [];
+    },
     /** This round's, of mine or the dealer's. */
     inHands,
     shown: current,

@@ -1,4 +1,4 @@
-import { ranksOf, spotOf } from "@blackjack/rules";
+import { outcomeByPlayer, ranksOf, spotOf } from "@blackjack/rules";
 import { useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -49,7 +49,7 @@ function Hand({
   const { selected, doubled, surrendered, newest } = useRound((view) => ({
     selected: view.selected === index,
     doubled: spotOf(view.deal, index).doubled,
-    surrendered: view.deal.hands[index]?.outcome === "surrender",
+    surrendered: outcomeByPlayer(view.deal, index) === "surrender",
     newest:
       view.cards.at(-1)?.row === "me" && view.cards.at(-1)?.handIndex === index,
   }));
